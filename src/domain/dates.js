@@ -1,0 +1,32 @@
+// A "day" is a YYYY-MM-DD string. Days compare as text and never travel as instants.
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
+
+const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
+
+export const toDay = (date) => formatISO(date, { representation: 'date' });
+export const localMidnight = (day) => parseISO(day);
+export const localToday = () => toDay(new Date());
+export const shiftDay = (day, days) => toDay(addDays(parseISO(day), days));
+export const daysBetween = (from, to) => differenceInCalendarDays(parseISO(to), parseISO(from));
+export const isDay = (text) => /^[12]\d{3}-\d{2}-\d{2}$/.test(text) && isValid(parseISO(text));
+
+const yearOf = (day) => day.slice(0, 4);
+const dateOf = (day) => Number(day.slice(8));
+const dateAndMonth = (day) => `${dateOf(day)} ${MONTHS[day.slice(5, 7) - 1]}`;
+
+export const formatFullDay = (day) => `${dateAndMonth(day)} ${yearOf(day)}`;
+
+/** "17 Jan", with the year only when it is not this one. */
+export const formatDay = (day, today) =>
+  yearOf(day) === yearOf(today) ? dateAndMonth(day) : formatFullDay(day);
+
+export function formatDayRange(start, end, today) {
+  if (start === end) return formatDay(start, today);
+  if (yearOf(start) !== yearOf(end)) return `${formatFullDay(start)} – ${formatFullDay(end)}`;
+  if (start.slice(0, 7) === end.slice(0, 7)) return `${dateOf(start)}–${formatDay(end, today)}`;
+  return `${dateAndMonth(start)} – ${formatDay(end, today)}`;
+}
