@@ -1,0 +1,42 @@
+// The twin of private.fold_text in the migrations. Change both, or offline search will disagree.
+const APOSTROPHES = /[`\u00b4\u02b9\u02bb\u02bc\u2018-\u201b\u2032]/g;
+const QUOTES = /[\u00ab\u00bb\u201c-\u201f\u2033]/g;
+const DASHES = /[\u2010-\u2015\u2212]/g;
+const ACCENTS = /[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u05c7\u0640\u064b-\u065f\u0670]/g;
+const INVISIBLE = /[\ufe00-\ufe0f\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+const SPACES = /[\t-\r \u0085\u1680\u2028\u2029]+/g;
+
+// Letters that Unicode does not split into a base and an accent.
+const PLAIN_LETTERS = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  þ: 'th',
+  ł: 'l',
+  ø: 'o',
+  đ: 'd',
+  ð: 'd',
+  ħ: 'h',
+  ŧ: 't',
+  ı: 'i',
+  ς: 'σ',
+  // Persian and Arabic keyboards encode yeh and kaf differently.
+  '\u06cc': '\u064a',
+  '\u06a9': '\u0643',
+};
+const UNSPLIT_LETTERS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
+
+/** Text as search compares it: without case, accents, punctuation style or stray spaces. */
+export const foldText = (text) =>
+  text
+    .replace(APOSTROPHES, "'")
+    .replace(QUOTES, '"')
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(DASHES, '-')
+    .replace(ACCENTS, '')
+    .replace(INVISIBLE, '')
+    .replace(UNSPLIT_LETTERS, (letter) => PLAIN_LETTERS[letter])
+    .replace(SPACES, ' ')
+    .trim()
+    .normalize('NFC');
