@@ -21,18 +21,16 @@ const builtFrom = (cli) =>
     .then((status) => recall(status, 'fingerprint'))
     .catch(() => undefined);
 
-async function rebuild(cli, plan, wanted) {
+async function rebuild(cli, plan, wanted, reset) {
   writeWorkdir(plan, cli.hostName);
   await cli.stop();
   // A new migration may fail only because an older one was edited, which the reset below mends.
   const [started] = await Promise.allSettled([cli.start()]);
   const applied = (await builtFrom(cli))?.migrations ?? [];
-  if (applied.some((migration, index) => migration !== wanted.migrations[index])) {
-    console.warn(`An applied migration changed, so the ${plan.name} database starts afresh.`);
-    await cli.reset();
-  } else if (started.status === 'rejected') {
-    throw started.reason;
-  }
+  const edited = applied.some((migration, index) => migration !== wanted.migrations[index]);
+  if (edited) console.warn(`A migration changed, so the ${plan.name} database starts afresh.`);
+  if (edited || reset) await cli.reset();
+  else if (started.status === 'rejected') throw started.reason;
 
   const status = await cli.status();
   await remember(status, 'fingerprint', wanted);
@@ -45,9 +43,9 @@ async function rebuild(cli, plan, wanted) {
 
 /**
  * Starts 'demo', 'test', 'confirming' (e-mail confirmation on) or 'bench' with the current
- * migrations and functions. One that is running and current is left as it is.
+ * migrations and functions. One that is running and current is left as it is; `reset` empties it.
  */
-export async function startSupabase(name) {
+export async function startSupabase(name, { reset = false } = {}) {
   const plan = planInstance(name);
   const cli = await openCli(plan);
   const wanted = fingerprint(plan);
@@ -55,7 +53,7 @@ export async function startSupabase(name) {
     existsSync(plan.workdir) &&
     (await builtFrom(cli))?.everything === wanted.everything &&
     (await isServing(await cli.status()));
-  if (!isCurrent) await rebuild(cli, plan, wanted);
+  if (reset || !isCurrent) await rebuild(cli, plan, wanted, reset);
   return { name, ...(await cli.status()), pushPort: plan.ports.push, pushHost: cli.listenOn };
 }
 

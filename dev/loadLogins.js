@@ -1,0 +1,35 @@
+import { runSql } from '../scripts/lib/database.js';
+import { signUpMember } from '../scripts/lib/supabaseClients.js';
+import { EDITOR, MEMBER } from './logins.js';
+import { SAVED_SAMPLE_IDS } from './sampleItems.js';
+
+const ADD_FAVORITES = `
+  insert into favorites (user_id, opportunity_id, created_at)
+  select $1, id, published_at from opportunities where id = any ($2)`;
+
+// The favorite that closes in 3 days gets no notice here: it is left for `npm run reminders:run`.
+const ADD_NOTICES = `
+  insert into notices (user_id, opportunity_id, kind, created_at, read_at)
+  (
+    select $1::uuid, id, 'new_item'::notice_kind, published_at,
+      case when published_at < now() - interval '12 hours' then now() end
+    from opportunities where status = 'published' order by published_at desc limit 7
+  )
+  union all
+  select user_id, id, 'deadline_soon', now() - interval '1 day', null
+  from favorites join opportunities on id = opportunity_id
+  where user_id = $1 and deadline = $2::date + 2`;
+
+/** Resolves the new account, or null when it was there already. */
+async function createIfMissing(instance, login) {
+  const known = await runSql(instance, 'select id from profiles where email = $1', [login.email]);
+  return known.length > 0 ? null : signUpMember(instance, login);
+}
+
+export async function loadLogins(instance, today) {
+  await createIfMissing(instance, EDITOR);
+  const member = await createIfMissing(instance, MEMBER);
+  if (!member) return;
+  await runSql(instance, ADD_FAVORITES, [member.id, SAVED_SAMPLE_IDS]);
+  await runSql(instance, ADD_NOTICES, [member.id, today]);
+}

@@ -1,0 +1,38 @@
+import { existsSync } from 'node:fs';
+import { parseArgs } from 'node:util';
+import { plural } from '../src/domain/text.js';
+import { startSupabase } from './lib/localSupabase.js';
+import { runScript } from './lib/runScript.js';
+import { postToFunction } from './lib/supabaseClients.js';
+
+const USAGE = `Runs the daily deadline reminders now. A second run reminds nobody twice.
+
+  SUPABASE_SECRET_KEY=… npm run reminders:run   on the project at EXPO_PUBLIC_SUPABASE_URL
+  npm run reminders:run -- --demo               on the demo's local Supabase`;
+
+function projectFromSettings() {
+  // As in Expo: the environment wins, then the first file that sets a name.
+  for (const file of ['.env.local', '.env'].filter(existsSync)) process.loadEnvFile(file);
+  const url = process.env.EXPO_PUBLIC_SUPABASE_URL;
+  const secretKey = process.env.SUPABASE_SECRET_KEY;
+  if (!url || !secretKey) {
+    throw new Error(`Set EXPO_PUBLIC_SUPABASE_URL and SUPABASE_SECRET_KEY.\n\n${USAGE}`);
+  }
+  return { url, secretKey };
+}
+
+runScript(async () => {
+  const { values } = parseArgs({
+    options: { demo: { type: 'boolean' }, help: { type: 'boolean' } },
+  });
+  if (values.help) return console.log(USAGE);
+
+  const project = values.demo ? await startSupabase('demo') : projectFromSettings();
+  const { status, body } = await postToFunction(project, 'deadline-reminders', {
+    apikey: project.secretKey,
+  });
+  if (status !== 200) throw new Error(`${project.url} answered ${status}. ${body?.error ?? ''}`);
+  console.log(
+    `Made ${plural(body.created, 'reminder')}${body.more ? ', with more under way' : ''}.`,
+  );
+});
