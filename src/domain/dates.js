@@ -15,8 +15,9 @@ export const daysBetween = (from, to) => differenceInCalendarDays(parseISO(to), 
 export const isDay = (text) => /^[12]\d{3}-\d{2}-\d{2}$/.test(text) && isValid(parseISO(text));
 
 const yearOf = (day) => day.slice(0, 4);
-const dateOf = (day) => Number(day.slice(8));
-const dateAndMonth = (day) => `${dateOf(day)} ${MONTHS[day.slice(5, 7) - 1]}`;
+export const dateOf = (day) => Number(day.slice(8));
+export const monthOf = (day) => MONTHS[day.slice(5, 7) - 1];
+const dateAndMonth = (day) => `${dateOf(day)} ${monthOf(day)}`;
 
 export const formatFullDay = (day) => `${dateAndMonth(day)} ${yearOf(day)}`;
 

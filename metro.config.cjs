@@ -1,0 +1,24 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { publicSettings } = require('./scripts/lib/publicSettings.cjs');
+
+const settings = publicSettings(process.env);
+const config = getDefaultConfig(__dirname);
+
+// Settings are inlined into modules, and Metro would otherwise keep the old values.
+config.cacheVersion = JSON.stringify(settings);
+
+// A module runs when it is first used, so the start pays only for the first screen.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
+// Browsers get no push, so the demo and the browser tests swap in the fake device.
+if (settings.EXPO_PUBLIC_FAKE_PUSH_URL) {
+  config.resolver.resolveRequest = (context, name, platform) =>
+    platform === 'web' && name.endsWith('/PushGateway')
+      ? { type: 'sourceFile', filePath: path.join(__dirname, 'dev/fakePushDevice.js') }
+      : context.resolveRequest(context, name, platform);
+}
+
+module.exports = config;

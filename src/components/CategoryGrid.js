@@ -1,0 +1,53 @@
+import { View } from 'react-native';
+import { categoryIcons, radius } from '../config/theme';
+import { CATEGORIES, CATEGORY_LABELS } from '../domain/categories';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { themedStyles, useColors } from './theming';
+import { selectedState, Touchable } from './Touchable';
+
+/** The six kinds as options, for choosing one or several. */
+export function CategoryGrid({ isSelected, onPress }) {
+  const styles = useStyles();
+  const { tones } = useColors();
+  return (
+    <View style={styles.grid}>
+      {CATEGORIES.map((category) => {
+        const selected = isSelected(category);
+        return (
+          <Touchable
+            key={category}
+            label={CATEGORY_LABELS[category]}
+            {...selectedState(selected)}
+            onPress={() => onPress(category)}
+            style={[styles.option, selected && styles.selected]}
+          >
+            <Icon
+              name={selected ? 'checkmark-circle' : categoryIcons[category]}
+              size={18}
+              color={selected ? 'accent' : tones[category].text}
+            />
+            <Text variant="detailStrong">{CATEGORY_LABELS[category]}</Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexGrow: 1,
+    minWidth: '46%',
+    gap: 6,
+    paddingLeft: 10,
+    paddingRight: 2,
+    borderWidth: 2,
+    borderColor: colors.line,
+    borderRadius: radius.card,
+  },
+  selected: { borderColor: colors.accent, backgroundColor: colors.accentWash },
+}));

@@ -1,0 +1,81 @@
+import { useLayoutEffect, useRef } from 'react';
+import { Animated, Platform } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/Swipeable';
+import { radius, space } from '../config/theme';
+import { removeWithUndo } from '../state/favorites';
+import { HeartButton } from './HeartButton';
+import { Icon } from './Icon';
+import { OpportunityCard } from './OpportunityCard';
+import { Text } from './Text';
+import { themedStyles } from './theming';
+import { useOpenItem } from './useOpenItem';
+
+/** A saved item's card, removed by a swipe to the left or by its heart. */
+export function FavoriteRow({ item }) {
+  const openItem = useOpenItem();
+  const styles = useStyles();
+  const swipeable = useRef(null);
+  // Letting go of a mouse after a swipe also counts as a click.
+  const swiping = useRef(false);
+
+  // The list recycles this view for other items.
+  useLayoutEffect(() => {
+    swiping.current = false;
+    swipeable.current?.reset();
+  }, [item.id]);
+
+  const renderBackdrop = (progress) => (
+    <Animated.View
+      aria-hidden
+      style={[
+        styles.backdrop,
+        {
+          opacity: progress.interpolate({
+            inputRange: [0, 0.05],
+            outputRange: [0, 1],
+            extrapolate: 'clamp',
+          }),
+        },
+      ]}
+    >
+      <Icon name="heart-dislike" size={24} color="onSolid" />
+      <Text variant="detailStrong" color="onSolid">
+        Remove
+      </Text>
+    </Animated.View>
+  );
+
+  return (
+    <Swipeable
+      ref={swipeable}
+      rightThreshold={96}
+      overshootRight={false}
+      useNativeAnimations={Platform.OS !== 'web'}
+      renderRightActions={renderBackdrop}
+      onSwipeableOpenStartDrag={() => (swiping.current = true)}
+      onSwipeableClose={() => (swiping.current = false)}
+      onSwipeableOpen={() => removeWithUndo(item)}
+      containerStyle={styles.container}
+    >
+      <OpportunityCard
+        item={item}
+        onPress={() => swiping.current || openItem(item.id)}
+        corner={<HeartButton item={item} undoable />}
+      />
+    </Swipeable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  container: { overflow: 'visible' },
+  backdrop: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 8,
+    paddingRight: space.gutter,
+    borderRadius: radius.card,
+    backgroundColor: colors.dangerSolid,
+  },
+}));

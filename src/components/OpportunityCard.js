@@ -1,0 +1,62 @@
+import { StyleSheet, View } from 'react-native';
+import { closedOn, describeDates, describeDeadline } from '../domain/deadlines';
+import { useToday } from '../state/device';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { ItemBadges } from './ItemBadges';
+import { Text } from './Text';
+
+function Fact({ icon, text }) {
+  if (!text) return null;
+  return (
+    <View style={styles.fact}>
+      <Icon name={icon} size={15} color="muted" />
+      <Text variant="detail" color="secondary" style={styles.factText}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+/** `corner` lies beside the tappable card and not in it, so a screen reader reaches both. */
+export function OpportunityCard({ item, onPress, corner, badge }) {
+  const today = useToday();
+  return (
+    <View testID="card">
+      <Card onPress={onPress} style={styles.card}>
+        <ItemBadges item={item} today={today} style={styles.badges}>
+          {badge}
+        </ItemBadges>
+        <View>
+          <Text
+            testID="card-title"
+            variant="cardTitle"
+            color={closedOn(item, today) ? 'muted' : 'text'}
+            numberOfLines={3}
+          >
+            {item.title}
+          </Text>
+          {item.organizer ? (
+            <Text variant="detail" color="muted" numberOfLines={1}>
+              {item.organizer}
+            </Text>
+          ) : null}
+        </View>
+        <View style={styles.facts}>
+          <Fact icon="flag-outline" text={describeDeadline(item, today)} />
+          <Fact icon="calendar-clear-outline" text={describeDates(item, today)} />
+        </View>
+      </Card>
+      {corner && <View style={styles.corner}>{corner}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 8 },
+  badges: { paddingRight: 36 },
+  corner: { position: 'absolute', top: 6, right: 6 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 14, rowGap: 2 },
+  fact: { flexDirection: 'row', alignItems: 'center', gap: 5, maxWidth: '100%' },
+  factText: { flexShrink: 1 },
+});

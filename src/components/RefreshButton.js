@@ -1,0 +1,2 @@
+/** Phones pull to refresh. */
+export const RefreshButton = () => null;

@@ -1,0 +1,21 @@
+import { askAs } from './api';
+
+// Thousands of favorites are megabytes, so a second try gets the time that a slow link needs.
+const PATIENT_LIMIT_MS = 60_000;
+
+export const FavoriteService = {
+  loadAll: (memberId, { patient }) =>
+    askAs(
+      memberId,
+      (client) => client.rpc('list_favorites'),
+      patient ? PATIENT_LIMIT_MS : undefined,
+    ),
+
+  /** Applies `[{ id, saved }]`, and gives the ids that can no longer be saved. */
+  async send(memberId, changes) {
+    const { dropped } = await askAs(memberId, (client) =>
+      client.rpc('apply_favorite_changes', { p_member: memberId, p_changes: changes }),
+    );
+    return dropped;
+  },
+};

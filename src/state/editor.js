@@ -1,0 +1,66 @@
+import { useQuery } from '@tanstack/react-query';
+import { EditorService } from '../services/EditorService';
+import { OpportunityService } from '../services/OpportunityService';
+import { useDevice, useToday } from './device';
+import { refreshFavorites } from './favorites';
+import { cacheItem } from './feedCache';
+import { useEditorFilters } from './filters';
+import { reload } from './queryClient';
+import { resumingAfterSignIn } from './session';
+import { usePagedQuery } from './usePagedQuery';
+
+export function useEditorList(memberId) {
+  const today = useToday();
+  const status = useEditorFilters((state) => state.chip);
+  const search = useEditorFilters((state) => state.search);
+  const list = usePagedQuery(['editor', memberId, status, search], (before) =>
+    EditorService.loadPage(memberId, { status, search }, before),
+  );
+  const counts = useQuery({
+    queryKey: ['editor', memberId, 'counts', today],
+    queryFn: () => EditorService.loadCounts(memberId, today),
+  });
+  const refresh = () => Promise.all([list.refresh(), counts.refetch()]);
+  return { ...list, refresh, status, search, counts: counts.data };
+}
+
+/** The item as the server has it when its form opens. A form never starts from a cached copy. */
+export const useItemToEdit = (memberId, id) =>
+  useQuery({
+    queryKey: ['editing', id],
+    queryFn: () => OpportunityService.load(memberId, id),
+    enabled: (query) => Boolean(id) && query.state.data === undefined,
+    gcTime: 0,
+  });
+
+function reloadLists() {
+  reload('editor', 'feed', 'opportunity', 'notices', 'unread');
+  refreshFavorites();
+}
+
+/** Brings the editor's own lists up to date; `item` is null once deleted. */
+export function showItemChange(id, item) {
+  cacheItem(id, item);
+  if (item) useEditorFilters.getState().choose(item.status);
+  reloadLists();
+}
+
+export async function deleteItem(memberId, id) {
+  await resumingAfterSignIn(memberId, () => EditorService.remove(memberId, id));
+  showItemChange(id, null);
+}
+
+/** Archives every published item that is over, and gives how many there were. */
+export async function archiveFinished(memberId) {
+  const archiveBatch = () => EditorService.archiveFinished(memberId, useDevice.getState().today);
+  let total = 0;
+  try {
+    for (;;) {
+      const count = await resumingAfterSignIn(memberId, archiveBatch);
+      if (count === 0) return total;
+      total += count;
+    }
+  } finally {
+    reloadLists();
+  }
+}

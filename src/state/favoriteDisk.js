@@ -1,0 +1,42 @@
+import { CACHE_BYTES, takeWithin } from '../domain/cacheBudget';
+import { localToday } from '../domain/dates';
+import { groupFavorites } from '../domain/favorites';
+import { isChange, isItem } from '../domain/storedShapes';
+
+const removals = (ids) => Object.fromEntries(ids.map((id) => [id, undefined]));
+
+/**
+ * A member's favorites on the device, one value for each item and each waiting change:
+ * a tap writes little, no value nears Android's limit, and damage to one spares the rest.
+ */
+export function createFavoriteDisk({ queueFolder, savedFolder }) {
+  let stored = {};
+
+  return {
+    async read() {
+      const [waiting, confirmed] = await Promise.all([
+        queueFolder.readAll(isChange),
+        savedFolder.readAll(isItem),
+      ]);
+      stored = confirmed;
+      return { waiting, confirmed };
+    },
+
+    storeChange: (change) => queueFolder.write({ [change.item.id]: change }),
+
+    // If this fails the changes are replayed, which is harmless.
+    removeChanges: (ids) => queueFolder.cache(removals(ids)),
+
+    storeConfirmed(confirmed) {
+      const { open, closed } = groupFavorites(Object.values(confirmed), localToday());
+      const kept = takeWithin([...open, ...closed], CACHE_BYTES.favorites);
+      const writes = removals(Object.keys(stored));
+      for (const item of kept) {
+        if (stored[item.id]?.updatedAt === item.updatedAt) delete writes[item.id];
+        else writes[item.id] = item;
+      }
+      stored = Object.fromEntries(kept.map((item) => [item.id, item]));
+      return savedFolder.cache(writes);
+    },
+  };
+}
