@@ -40,6 +40,10 @@ begin
 end;
 $$;
 
+-- Policies, indexes and generated columns run these with the caller's rights.
+grant execute on function private.is_editor, private.is_published, private.can_see,
+  private.fold_text, private.link_key to authenticated, service_role;
+
 alter table public.profiles enable row level security;
 alter table public.opportunities enable row level security;
 alter table public.links enable row level security;
