@@ -56,7 +56,7 @@ async function runExpo(instance, gateway, options) {
       EXPO_PUBLIC_FAKE_PUSH_URL: gateway.url,
     },
   });
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => expo.kill(signal));
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => expo.kill(signal));
   const [code] = await once(expo, 'exit');
   return code ?? 0;
 }

@@ -25,16 +25,21 @@ async function sendPushBatch() {
   const { pushes, more } = await rpc('claim_pushes', { p_limit: PUSH_BATCH_SIZE });
   if (pushes.length === 0) return more;
 
-  const ids = { sent: [], gone: [], failed: [] };
-  const sendOne = async (push) => ids[await send(push.token, pushPayload(push))].push(push.id);
+  const ids = { sent: [], gone: [] };
+  const failures = [];
+  const sendOne = (push) =>
+    send(push.token, pushPayload(push)).then(
+      (outcome) => ids[outcome].push(push.id),
+      (error) => failures.push(error.message),
+    );
   await pMap(pushes, sendOne, { concurrency: CONCURRENT_SENDS });
   await rpc('settle_pushes', { p_sent: ids.sent, p_gone: ids.gone });
 
-  if (ids.failed.length > 0) {
-    console.warn(`${ids.failed.length} of ${pushes.length} pushes failed and will be tried again.`);
+  if (failures.length > 0) {
+    console.warn(`${failures.length} of ${pushes.length} pushes will be retried: ${failures[0]}`);
   }
   // A gateway that took nothing is left alone until the schedule calls again.
-  return more && ids.failed.length < pushes.length;
+  return more && failures.length < pushes.length;
 }
 
 async function sendPushes() {
