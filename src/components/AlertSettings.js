@@ -35,7 +35,7 @@ export function AlertSettings() {
           detail={
             permission === 'unavailable'
               ? 'Sent to the installed phone app'
-              : 'Hear about news while the app is closed'
+              : 'Even while the app is closed'
           }
           {...bind('pushEnabled')}
         />

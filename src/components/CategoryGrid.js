@@ -36,12 +36,11 @@ export function CategoryGrid({ isSelected, onPress }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 8 },
   option: {
     flexDirection: 'row',
     alignItems: 'center',
-    flexGrow: 1,
-    minWidth: '46%',
+    minWidth: '48.7%',
     gap: 6,
     paddingLeft: 10,
     paddingRight: 2,

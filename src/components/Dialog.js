@@ -46,6 +46,8 @@ const useStyles = themedStyles((colors) => ({
     gap: space.row,
     padding: space.gutter,
     paddingBottom: 8,
+    borderWidth: 1,
+    borderColor: colors.line,
     borderRadius: radius.dialog,
     backgroundColor: colors.card,
   },

@@ -3,9 +3,8 @@ import { Animated, Platform } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/Swipeable';
 import { radius, space } from '../config/theme';
 import { removeWithUndo } from '../state/favorites';
-import { HeartButton } from './HeartButton';
+import { FeedCard } from './FeedCard';
 import { Icon } from './Icon';
-import { OpportunityCard } from './OpportunityCard';
 import { Text } from './Text';
 import { themedStyles } from './theming';
 import { useOpenItem } from './useOpenItem';
@@ -57,11 +56,7 @@ export function FavoriteRow({ item }) {
       onSwipeableOpen={() => removeWithUndo(item)}
       containerStyle={styles.container}
     >
-      <OpportunityCard
-        item={item}
-        onPress={() => swiping.current || openItem(item.id)}
-        corner={<HeartButton item={item} undoable />}
-      />
+      <FeedCard item={item} onOpen={(id) => swiping.current || openItem(id)} undoable />
     </Swipeable>
   );
 }

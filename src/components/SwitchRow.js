@@ -1,10 +1,8 @@
-import { View } from 'react-native';
 import { InfoRow } from './InfoRow';
-import { themedStyles } from './theming';
+import { SwitchKnob } from './SwitchKnob';
 
 /** The whole row is the switch, which gives a thumb and a screen reader one large target. */
 export function SwitchRow({ on, onChange, ...row }) {
-  const styles = useStyles();
   return (
     <InfoRow
       {...row}
@@ -14,15 +12,7 @@ export function SwitchRow({ on, onChange, ...row }) {
       aria-checked={on}
       onPress={() => onChange(!on)}
     >
-      <View style={[styles.track, on && styles.trackOn]}>
-        <View style={styles.thumb} />
-      </View>
+      <SwitchKnob on={on} />
     </InfoRow>
   );
 }
-
-const useStyles = themedStyles((colors) => ({
-  track: { width: 48, padding: 3, borderRadius: 14, backgroundColor: colors.border },
-  trackOn: { alignItems: 'flex-end', backgroundColor: colors.solid },
-  thumb: { width: 22, height: 22, borderRadius: 11, backgroundColor: colors.onSolid },
-}));

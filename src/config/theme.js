@@ -107,7 +107,7 @@ export const categoryIcons = {
   course: 'book',
   event: 'calendar',
   internship: 'briefcase',
-  grant: 'cash',
+  grant: 'wallet',
   olympiad: 'trophy',
   scholarship: 'school',
 };

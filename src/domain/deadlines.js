@@ -26,9 +26,10 @@ export function needsArchiving({ status, deadline, endDate, startDate }, today) 
   return status === 'published' && (deadline ?? endDate ?? startDate) < today;
 }
 
-export function describeDeadline({ deadline }, today) {
+export function describeDeadline({ deadline, status }, today) {
   if (!deadline) return null;
-  return `${deadline < today ? 'Closed' : 'Apply by'} ${formatDay(deadline, today)}`;
+  const ahead = status === 'archived' ? 'Deadline' : 'Apply by';
+  return `${deadline < today ? 'Closed' : ahead} ${formatDay(deadline, today)}`;
 }
 
 export function describeDates({ startDate, endDate }, today) {

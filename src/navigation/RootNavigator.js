@@ -1,27 +1,16 @@
-import {
-  DefaultTheme,
-  NavigationContainer,
-  useNavigationContainerRef,
-} from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, useNavigation } from '@react-navigation/native';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
-import { Screen } from '../components/Screen';
+import { QuestionHost } from '../components/QuestionHost';
 import { useColors } from '../components/theming';
-import { useAppFonts } from '../components/useAppFonts';
-import { missingSettings } from '../config/settings';
-import { AppService } from '../services/AppService';
-import { restoreDevice, watchDevice } from '../state/lifecycle';
+import { ToastHost } from '../components/ToastHost';
+import { useOpenItem } from '../components/useOpenItem';
+import { watchDevice } from '../state/lifecycle';
 import { watchPush } from '../state/push';
+import { queryClient } from '../state/queryClient';
 import { useSession } from '../state/session';
-import { later } from './later';
 import { linking } from './linking';
 import { StackNavigator } from './StackNavigator';
-
-// The splash stays until the fonts and the cached feed can be drawn.
-AppService.holdSplash();
-
-const SetupScreen = later('SetupScreen');
-const QuestionHost = later('QuestionHost', null);
-const ToastHost = later('ToastHost', null);
 
 const documentTitle = {
   formatter: (options, route) => `${options?.title ?? route?.name} · Foothold`,
@@ -47,10 +36,15 @@ function useNavigationTheme() {
 }
 
 /** What happens around the screens: device events, pushes, Sign in, toasts and questions. */
-function Surroundings({ navigation }) {
+function Surroundings({ itemToOpen }) {
+  const navigation = useNavigation();
+  const openItem = useOpenItem();
   const prompt = useSession((state) => state.prompt);
   useEffect(() => watchDevice(), []);
-  useEffect(() => watchPush((id) => navigation.navigate('Detail', { id })), [navigation]);
+  useEffect(() => watchPush(openItem), [openItem]);
+  useEffect(() => {
+    if (itemToOpen) openItem(itemToOpen);
+  }, [itemToOpen, openItem]);
   useEffect(() => {
     if (prompt) navigation.navigate('SignIn');
   }, [navigation, prompt]);
@@ -62,34 +56,21 @@ function Surroundings({ navigation }) {
   );
 }
 
-export function RootNavigator() {
-  const navigation = useNavigationContainerRef();
+export function RootNavigator({ fallback, itemToOpen }) {
   const theme = useNavigationTheme();
-  const fontsReady = useAppFonts();
-  const [restored, setRestored] = useState(false);
   const [navigable, setNavigable] = useState(false);
-  const ready = fontsReady && restored;
-
-  useEffect(() => {
-    restoreDevice().then(() => setRestored(true));
-  }, []);
-  useEffect(() => {
-    if (ready) AppService.hideSplash();
-  }, [ready]);
-
-  if (!ready) return null;
-  if (missingSettings.length > 0) return <SetupScreen />;
   return (
-    <NavigationContainer
-      ref={navigation}
-      theme={theme}
-      linking={linking}
-      documentTitle={documentTitle}
-      fallback={<Screen />}
-      onReady={() => setNavigable(true)}
-    >
-      <StackNavigator />
-      {navigable && <Surroundings navigation={navigation} />}
-    </NavigationContainer>
+    <QueryClientProvider client={queryClient}>
+      <NavigationContainer
+        theme={theme}
+        linking={linking}
+        documentTitle={documentTitle}
+        fallback={fallback}
+        onReady={() => setNavigable(true)}
+      >
+        <StackNavigator />
+        {navigable && <Surroundings itemToOpen={itemToOpen} />}
+      </NavigationContainer>
+    </QueryClientProvider>
   );
 }

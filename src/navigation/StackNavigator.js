@@ -1,20 +1,21 @@
 import { createStackNavigator } from '@react-navigation/stack';
+import { memo } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { useReducedMotion } from '../components/useReducedMotion';
+import { DetailScreen } from '../screens/DetailScreen';
+import { EditorFormScreen } from '../screens/EditorFormScreen';
+import { PrivacyScreen } from '../screens/PrivacyScreen';
+import { SignInScreen } from '../screens/SignInScreen';
 import { settleSignIn } from '../state/account';
-import { later } from './later';
 import { screenLayout } from './screenLayout';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createStackNavigator();
-const DetailScreen = later('DetailScreen');
-const EditorFormScreen = later('EditorFormScreen');
-const PrivacyScreen = later('PrivacyScreen');
-const SignInScreen = later('SignInScreen');
 
 const byItem = ({ params }) => params.id;
 
-export function StackNavigator() {
+// With getComponent, a screen's code runs when the screen is first opened.
+export const StackNavigator = memo(function StackNavigator() {
   const still = useReducedMotion() || Platform.OS === 'web';
   return (
     <Stack.Navigator
@@ -30,20 +31,20 @@ export function StackNavigator() {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen
         name="Detail"
-        component={DetailScreen}
+        getComponent={() => DetailScreen}
         getId={byItem}
         options={{ title: 'Opportunity' }}
       />
       <Stack.Screen
         name="EditorForm"
-        component={EditorFormScreen}
+        getComponent={() => EditorFormScreen}
         getId={byItem}
         options={{ title: 'Editor' }}
       />
-      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
       <Stack.Screen
         name="SignIn"
-        component={SignInScreen}
+        getComponent={() => SignInScreen}
         options={{
           title: 'Sign in',
           presentation: 'modal',
@@ -53,6 +54,6 @@ export function StackNavigator() {
       />
     </Stack.Navigator>
   );
-}
+});
 
 const styles = StyleSheet.create({ card: { flex: 1 } });

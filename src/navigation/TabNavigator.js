@@ -1,20 +1,19 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useWindowDimensions } from 'react-native';
+import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
 import { themedStyles, useColors } from '../components/theming';
 import { fonts, size } from '../config/theme';
 import { FeedScreen } from '../screens/FeedScreen';
+import { EditorListScreen } from '../screens/EditorListScreen';
+import { FavoritesScreen } from '../screens/FavoritesScreen';
+import { NotificationsScreen } from '../screens/NotificationsScreen';
+import { ProfileScreen } from '../screens/ProfileScreen';
 import { useUnreadCount } from '../state/notices';
 import { useIsEditor } from '../state/profile';
-import { later } from './later';
 import { screenLayout } from './screenLayout';
 
 const Tab = createBottomTabNavigator();
-const FavoritesScreen = later('FavoritesScreen');
-const NotificationsScreen = later('NotificationsScreen');
-const ProfileScreen = later('ProfileScreen');
-const EditorListScreen = later('EditorListScreen');
 
 const BAR_HEIGHT = 58;
 
@@ -30,6 +29,12 @@ const withUnread = (count) =>
     tabBarAccessibilityLabel: `Notifications, ${count} unread`,
   };
 
+const renderTabBar = (props) => (
+  <View role="navigation">
+    <BottomTabBar {...props} />
+  </View>
+);
+
 export function TabNavigator() {
   const styles = useStyles();
   const colors = useColors();
@@ -40,6 +45,7 @@ export function TabNavigator() {
 
   return (
     <Tab.Navigator
+      tabBar={renderTabBar}
       screenLayout={screenLayout}
       screenOptions={{
         headerShown: false,
@@ -55,15 +61,23 @@ export function TabNavigator() {
       }}
     >
       <Tab.Screen name="Feed" component={FeedScreen} options={withIcon('compass')} />
-      <Tab.Screen name="Favorites" component={FavoritesScreen} options={withIcon('heart')} />
+      <Tab.Screen
+        name="Favorites"
+        getComponent={() => FavoritesScreen}
+        options={withIcon('heart')}
+      />
       <Tab.Screen
         name="Notifications"
-        component={NotificationsScreen}
+        getComponent={() => NotificationsScreen}
         options={{ ...withIcon('notifications'), ...withUnread(unread) }}
       />
-      <Tab.Screen name="Profile" component={ProfileScreen} options={withIcon('person')} />
+      <Tab.Screen name="Profile" getComponent={() => ProfileScreen} options={withIcon('person')} />
       {isEditor && (
-        <Tab.Screen name="Editor" component={EditorListScreen} options={withIcon('create')} />
+        <Tab.Screen
+          name="Editor"
+          getComponent={() => EditorListScreen}
+          options={withIcon('create')}
+        />
       )}
     </Tab.Navigator>
   );

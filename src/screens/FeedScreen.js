@@ -1,28 +1,14 @@
 import { useCallback } from 'react';
 import { AlertsSetupCard } from '../components/AlertsSetupCard';
-import { FilterBar } from '../components/FilterBar';
-import { HeartButton } from '../components/HeartButton';
+import { FeedCard } from '../components/FeedCard';
+import { FeedHeader } from '../components/FeedHeader';
 import { ListView } from '../components/ListView';
-import { OpportunityCard } from '../components/OpportunityCard';
 import { RefreshButton } from '../components/RefreshButton';
 import { Screen } from '../components/Screen';
-import { ScreenTitle } from '../components/ScreenTitle';
 import { useOpenItem } from '../components/useOpenItem';
-import { categoryIcons } from '../config/theme';
-import { CATEGORIES, CATEGORY_LABELS } from '../domain/categories';
 import { useAlertsSetup } from '../state/alertsSetup';
 import { useFeedFilters } from '../state/filters';
 import { useFeed } from '../state/useFeed';
-
-const CHIPS = [
-  { value: null, label: 'All' },
-  ...CATEGORIES.map((value) => ({
-    value,
-    label: CATEGORY_LABELS[value],
-    icon: categoryIcons[value],
-    tone: value,
-  })),
-];
 
 const NO_ITEMS = {
   icon: 'telescope-outline',
@@ -43,23 +29,13 @@ export function FeedScreen() {
   const offerAlerts = useAlertsSetup((state) => state.offered);
   const filtered = Boolean(feed.category || feed.search);
 
-  const renderRow = useCallback(
-    (item) => (
-      <OpportunityCard
-        item={item}
-        onPress={() => openItem(item.id)}
-        corner={<HeartButton item={item} />}
-      />
-    ),
-    [openItem],
-  );
+  const renderRow = useCallback((item) => <FeedCard item={item} onOpen={openItem} />, [openItem]);
 
   return (
     <Screen>
-      <ScreenTitle title="Foothold" subtitle="Opportunities, nearest deadline first">
+      <FeedHeader>
         <RefreshButton onRefresh={feed.refresh} />
-      </ScreenTitle>
-      <FilterBar filters={useFeedFilters} chips={CHIPS} />
+      </FeedHeader>
       <ListView
         list={feed}
         subject={`${feed.category} ${feed.search}`}

@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
-import { createURL, openURL } from 'expo-linking';
+import { createURL, getLinkingURL, openURL } from 'expo-linking';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 
 export const AppService = {
@@ -9,6 +9,9 @@ export const AppService = {
   hideSplash: () => hide(),
 
   linkPrefixes: () => [createURL('/'), 'foothold://'],
+
+  // A development build is always opened by its server's address.
+  wasOpenedByLink: () => !__DEV__ && Boolean(getLinkingURL()),
 
   openLink: (url) => openURL(url),
 

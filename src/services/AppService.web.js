@@ -7,6 +7,8 @@ export const AppService = {
 
   linkPrefixes: () => [],
 
+  wasOpenedByLink: () => window.location.pathname !== '/',
+
   // expo-linking would replace the app's own tab.
   openLink: (url) => Linking.openURL(url),
 

@@ -26,7 +26,6 @@ export async function openFavoriteQueue({ store, disk, server, onDropped, onDisk
   let closed = false;
   let sending = false;
   let sendAgain = false;
-  let retryDelay = FIRST_RETRY_MS;
   let retryTimer;
   let latestRefresh = null;
 
@@ -61,25 +60,24 @@ export async function openFavoriteQueue({ store, disk, server, onDropped, onDisk
       if (closed) return;
       const dropped = await server.send(batch.map(({ item, saved }) => ({ id: item.id, saved })));
       if (closed) return;
-      retryDelay = FIRST_RETRY_MS;
       settle(batch, dropped);
     }
   }
 
-  function retryLater(error) {
+  function retryLater(error, delay) {
     store.setState({ stalled: true });
     // Signing in and reconnecting both call send() themselves.
     if (error.kind === 'expired' || !server.isReachable()) return;
-    retryTimer = setTimeout(send, retryDelay);
-    retryDelay = Math.min(retryDelay * 2, LONGEST_RETRY_MS);
+    retryTimer = setTimeout(() => send(Math.min(delay * 2, LONGEST_RETRY_MS)), delay);
   }
 
-  async function send() {
+  /** Only the queue's own retries back off: a tap or a reconnect starts over. */
+  async function send(retryDelay = FIRST_RETRY_MS) {
     sendAgain = sending;
     if (sending || closed) return;
     sending = true;
     clearTimeout(retryTimer);
-    await drain().catch((error) => closed || retryLater(error));
+    await drain().catch((error) => closed || retryLater(error, retryDelay));
     sending = false;
     if (sendAgain) await send();
   }

@@ -1,6 +1,8 @@
 import debounce from 'lodash.debounce';
+import { useMemo } from 'react';
 import { create } from 'zustand';
 import { searchTerm } from '../domain/feed';
+import { useToday } from './device';
 
 const SEARCH_DELAY_MS = 300;
 
@@ -29,3 +31,11 @@ function createFilters(firstChip) {
 
 export const useFeedFilters = createFilters(null);
 export const useEditorFilters = createFilters('draft');
+
+/** What the feed is asked for. */
+export function useFeedCriteria() {
+  const today = useToday();
+  const category = useFeedFilters((state) => state.chip);
+  const search = useFeedFilters((state) => state.search);
+  return useMemo(() => ({ today, category, search }), [today, category, search]);
+}

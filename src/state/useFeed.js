@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { compareItems, selectFeed, uniqueById } from '../domain/feed';
 import { OpportunityService } from '../services/OpportunityService';
-import { useOnline, useToday } from './device';
+import { useOnline } from './device';
 import { cachePage, useFeedCache } from './feedCache';
-import { useFeedFilters } from './filters';
+import { useFeedCriteria } from './filters';
 import { usePagedQuery } from './usePagedQuery';
 
 /**
@@ -11,12 +11,9 @@ import { usePagedQuery } from './usePagedQuery';
  * and offline, that is everything cached; afterwards only enough to keep the reader's place.
  */
 export function useFeed() {
-  const today = useToday();
   const online = useOnline();
-  const category = useFeedFilters((state) => state.chip);
-  const search = useFeedFilters((state) => state.search);
   const cached = useFeedCache((state) => state.items);
-  const filters = useMemo(() => ({ today, category, search }), [today, category, search]);
+  const filters = useFeedCriteria();
 
   const list = usePagedQuery(['feed', filters], async (after, signal) => {
     const page = await OpportunityService.loadFeedPage(filters, after);
@@ -39,5 +36,5 @@ export function useFeed() {
 
   // Offline, the cache's answer is the answer, even when that is "Nothing matches".
   const answered = loaded || (!online && cached.length > 0);
-  return { ...list, rows: fromCache ?? fetched, loaded: answered, category, search };
+  return { ...list, rows: fromCache ?? fetched, loaded: answered, ...filters };
 }
