@@ -19,7 +19,7 @@ const SERVICE_PACKAGES = [
 ];
 
 module.exports = defineConfig([
-  { ignores: ['.cache', '.expo', 'dist', 'screenshots', 'supabase/.temp', '**/index.ts'] },
+  { ignores: ['**/.cache', '**/.expo', 'dist', 'screenshots', 'supabase/.temp', '**/index.ts'] },
   expo,
   {
     rules: {

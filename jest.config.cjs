@@ -18,6 +18,7 @@ module.exports = {
   projects: [
     plain('unit'),
     plain('backend'),
+    plain('bundles'),
     phone('ios', ['<rootDir>/tests/phone/*.test.js']),
     phone('android', ['<rootDir>/tests/phone/*.test.js']),
   ],

@@ -1,0 +1,89 @@
+import { checkAccountFields } from '../../src/domain/accountRules.js';
+import { BLANK_LINK, checkItemForm, toFormValues } from '../../src/domain/itemForm.js';
+import { anItem } from '../support/items.js';
+
+const check = (changes, publishing = true) =>
+  checkItemForm(
+    { ...toFormValues(anItem({ deadline: '2027-02-01' })), ...changes },
+    { publishing },
+  );
+const withUrl = (url) => ({ links: [{ label: 'Apply', url }] });
+
+test('a draft needs a title and a category; publishing needs a description, a date and a link', () => {
+  const bare = { description: ' ', deadline: '', links: [BLANK_LINK] };
+  expect(check(bare, false)).toMatchObject({ errors: {}, values: { links: [], deadline: null } });
+  expect(Object.keys(check({ ...bare, title: '', category: '' }, false).errors)).toEqual([
+    'title',
+    'category',
+  ]);
+  expect(Object.keys(check(bare).errors)).toEqual(['description', 'deadline', 'links.0.url']);
+  expect(check({ deadline: '', startDate: '2027-03-01', endDate: '2027-03-01' }).errors).toEqual(
+    {},
+  );
+});
+
+test.each([
+  ['title', 'ab'],
+  ['title', 'x'.repeat(141)],
+  ['organizer', 'x'.repeat(101)],
+  ['description', 'x'.repeat(5001)],
+  ['deadline', '2027-02-30'],
+  ['startDate', '0027-02-01'],
+])('a bad %s is refused, even in a draft (%#)', (field, value) => {
+  expect(Object.keys(check({ [field]: value }, false).errors)).toEqual([field]);
+});
+
+test('lengths count characters as the database does', () => {
+  expect(check({ title: '🎓'.repeat(140) }).errors).toEqual({});
+});
+
+test.each([
+  'http://a.org',
+  'example.org',
+  'https:foo',
+  'https://.',
+  'https://foo',
+  'https://a\u00a0b.org',
+  'https://bank.org@a.org',
+  'javascript:alert(1)',
+])('%s is no link', (url) =>
+  expect(Object.keys(check(withUrl(url)).errors)).toEqual(['links.0.url']),
+);
+
+test('pasted text is cleaned, and an error stays with its own row', () => {
+  const { values } = check({
+    title: ' Math\u00a0 Camp\u200b\n',
+    description: 'a\r\nb ',
+    ...withUrl(' “Https://Example.org/A?b=c” '),
+  });
+  expect(values).toMatchObject({
+    title: 'Math Camp',
+    description: 'a\nb',
+    links: [{ url: 'https://Example.org/A?b=c' }],
+  });
+  expect(check({ links: [BLANK_LINK, { label: '', url: 'https://пример.рф' }] }).errors).toEqual({
+    'links.1.label': 'Enter a label',
+  });
+});
+
+test.each([
+  ' Reader@Example.ORG\n',
+  'mailto:reader@example.org',
+  'A Reader <reader@example.org>',
+  'reader＠example. org',
+])('%j is an address', (email) => {
+  expect(checkAccountFields({ email })).toEqual({
+    values: { email: 'reader@example.org' },
+    errors: {},
+  });
+});
+
+test('a code keeps its leading zero, and a password is taken as typed', () => {
+  expect(checkAccountFields({ code: ' 012-345 ', newPassword: ' Two words ' })).toEqual({
+    values: { code: '012345', newPassword: ' Two words ' },
+    errors: {},
+  });
+  expect(
+    Object.keys(checkAccountFields({ code: '123', newPassword: 'я'.repeat(40) }).errors),
+  ).toEqual(['code', 'newPassword']);
+});
