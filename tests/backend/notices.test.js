@@ -8,16 +8,14 @@ beforeEach(async () => {
 
 const notify = (items, fields) =>
   dataOf(
-    operator
-      .from('notices')
-      .insert(
-        items.map(({ id }) => ({
-          user_id: member.id,
-          opportunity_id: id,
-          kind: 'new_item',
-          ...fields,
-        })),
-      ),
+    operator.from('notices').insert(
+      items.map(({ id }) => ({
+        user_id: member.id,
+        opportunity_id: id,
+        kind: 'new_item',
+        ...fields,
+      })),
+    ),
   );
 
 const unreadCount = ({ client }) => dataOf(client.rpc('unread_notice_count'));
