@@ -8,9 +8,10 @@ const config = getDefaultConfig(__dirname);
 // Settings are inlined into modules, and Metro would otherwise keep the old values.
 config.cacheVersion = JSON.stringify(settings);
 
-// A module runs when it is first used, so the start pays only for the first screen.
+// React Native's own defaults in place of Expo's: a module runs when it is first used, so the
+// start pays only for the first screen, and the bytecode is smaller.
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: { experimentalImportSupport: false, inlineRequires: true },
 });
 
 // Browsers get no push, so the demo and the browser tests swap in the fake device.
