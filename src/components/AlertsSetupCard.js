@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { space } from '../config/theme';
-import { dismissAlertsSetup } from '../state/alertsSetup';
+import { dismissAlertsSetup, useAlertsSetup } from '../state/alertsSetup';
 import { flipSwitch, useSwitches } from '../state/alertSwitches';
 import { Button } from './Button';
 import { Card } from './Card';
@@ -33,6 +33,7 @@ function KindChoice() {
 export function AlertsSetupCard() {
   const styles = useStyles();
   const [open, setOpen] = useState(false);
+  if (!useAlertsSetup().offered) return null;
   return (
     <Card style={styles.card}>
       <Row gap={0}>

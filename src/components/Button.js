@@ -11,23 +11,18 @@ const KINDS = {
   tinted: (colors) => colors.tones.accent,
   plain: (colors) => ({ text: colors.accent }),
   danger: (colors) => ({ tint: colors.dangerSolid, text: colors.onSolid }),
+  disabled: (colors) => ({ tint: colors.sunken, text: colors.secondary }),
   plainDanger: (colors) => ({ text: colors.danger }),
 };
 
 export function Button({ label, icon, kind = 'solid', small, busy, disabled, style, ...props }) {
-  const { tint, text } = KINDS[kind](useColors());
+  const { tint, text } = KINDS[disabled ? 'disabled' : kind](useColors());
   return (
     <Touchable
       aria-busy={Boolean(busy)}
       disabled={Boolean(disabled)}
       {...props}
-      style={[
-        styles.button,
-        small ? styles.small : styles.large,
-        { backgroundColor: tint },
-        disabled && styles.disabled,
-        style,
-      ]}
+      style={[styles.button, small ? styles.small : styles.large, { backgroundColor: tint }, style]}
     >
       {busy ? (
         <Spinner aria-hidden color={text} />
@@ -52,5 +47,4 @@ const styles = StyleSheet.create({
   large: { paddingHorizontal: 16, paddingVertical: 13 },
   small: { paddingHorizontal: 12, paddingVertical: 8 },
   label: { flexShrink: 1, textAlign: 'center' },
-  disabled: { opacity: 0.45 },
 });

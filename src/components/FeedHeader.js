@@ -18,7 +18,7 @@ const CHIPS = [
 export function FeedHeader({ children }) {
   return (
     <>
-      <ScreenTitle title="Foothold" subtitle="Opportunities, nearest deadline first">
+      <ScreenTitle title="Foothold" subtitle="Find your next opportunity">
         {children}
       </ScreenTitle>
       <FilterBar filters={useFeedFilters} chips={CHIPS} />

@@ -12,6 +12,9 @@ import { InfoRow } from './InfoRow';
 import { ItemBadges } from './ItemBadges';
 import { Text } from './Text';
 
+// At full size, a longer title would fill a small phone's screen.
+const LONG_TITLE = 80;
+
 function DateTile({ label, day }) {
   if (!day) return null;
   return (
@@ -39,7 +42,7 @@ export function ItemDetails({ item }) {
       )}
       <View style={styles.heading}>
         <ItemBadges item={item} today={today} showCountdown={false} />
-        <Text variant="heading" level={1} selectable>
+        <Text variant={title.length > LONG_TITLE ? 'cardTitle' : 'heading'} level={1} selectable>
           {title}
         </Text>
         {organizer ? (

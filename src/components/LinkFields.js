@@ -1,7 +1,7 @@
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../config/theme';
-import { BLANK_LINK } from '../domain/itemForm';
+import { BLANK_LINK, DEFAULT_LINK_LABEL } from '../domain/itemForm';
 import { ITEM_LIMITS, MAX_LINKS } from '../domain/itemRules';
 import { useLinkDuplicate } from '../state/useLinkDuplicate';
 import { Banner } from './Banner';
@@ -18,7 +18,7 @@ function LinkField({ index, itemId, onRemove }) {
       <TextField
         name={`${name}.label`}
         label={`${title} label`}
-        placeholder="Apply, Website, Rules…"
+        placeholder={DEFAULT_LINK_LABEL}
         limit={ITEM_LIMITS.linkLabel}
         next={`${name}.url`}
       />

@@ -24,7 +24,7 @@ export function OpportunityCard({ item, onPress, corner, badge }) {
   return (
     <View testID="card">
       <Card onPress={onPress} style={styles.card}>
-        <ItemBadges item={item} today={today} style={styles.badges}>
+        <ItemBadges item={item} today={today} style={corner && styles.badges}>
           {badge}
         </ItemBadges>
         <View>

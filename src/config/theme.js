@@ -101,7 +101,7 @@ export const type = {
 
 export const space = { gutter: 20, card: 16, row: 12, block: 24 };
 export const radius = { card: 12, hero: 16, chip: 16, dialog: 20, badge: 8 };
-export const size = { touch: 44, column: 640, dialog: 400 };
+export const size = { touch: 44, column: 780, dialog: 400 };
 
 export const categoryIcons = {
   course: 'book',

@@ -2,8 +2,10 @@ import { isDay } from './dates.js';
 import { cleanItem, validateItem } from './itemRules.js';
 
 export const BLANK_LINK = { label: '', url: '' };
+export const DEFAULT_LINK_LABEL = 'Website';
 
 const isFilled = (link) => link.label || link.url;
+const withLabel = ({ label, url }) => ({ label: label || (url && DEFAULT_LINK_LABEL), url });
 
 export const toFormValues = (item) => ({
   title: item?.title ?? '',
@@ -19,6 +21,7 @@ export const toFormValues = (item) => ({
 /** The item rules as the form applies them: blank link rows are skipped, and publishing needs a link. */
 export function checkItemForm(typed, { publishing }) {
   const item = cleanItem(typed);
+  item.links = item.links.map(withLabel);
   const errors = validateItem(item, { publishing });
   item.links.forEach((link, index) => {
     if (isFilled(link)) return;

@@ -6,7 +6,6 @@ import { ListView } from '../components/ListView';
 import { RefreshButton } from '../components/RefreshButton';
 import { Screen } from '../components/Screen';
 import { useOpenItem } from '../components/useOpenItem';
-import { useAlertsSetup } from '../state/alertsSetup';
 import { useFeedFilters } from '../state/filters';
 import { useFeed } from '../state/useFeed';
 
@@ -26,7 +25,6 @@ const NO_MATCH = {
 export function FeedScreen() {
   const feed = useFeed();
   const openItem = useOpenItem();
-  const offerAlerts = useAlertsSetup((state) => state.offered);
   const filtered = Boolean(feed.category || feed.search);
 
   const renderRow = useCallback((item) => <FeedCard item={item} onOpen={openItem} />, [openItem]);
@@ -39,7 +37,7 @@ export function FeedScreen() {
       <ListView
         list={feed}
         subject={`${feed.category} ${feed.search}`}
-        header={offerAlerts && !filtered && <AlertsSetupCard />}
+        header={!filtered && <AlertsSetupCard />}
         renderRow={renderRow}
         empty={filtered ? NO_MATCH : NO_ITEMS}
       />

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { AlertsSetupCard } from '../components/AlertsSetupCard';
 import { FeedCard } from '../components/FeedCard';
 import { FeedHeader } from '../components/FeedHeader';
 import { Screen } from '../components/Screen';
@@ -19,6 +20,7 @@ export function FirstFeedScreen({ onOpen }) {
     <Screen>
       <FeedHeader />
       <View style={styles.cards}>
+        <AlertsSetupCard />
         {items.map((item) => (
           <FeedCard key={item.id} item={item} onOpen={onOpen} />
         ))}

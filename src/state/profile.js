@@ -6,12 +6,16 @@ import { currentMemberId, resumingAfterSignIn, useMember } from './session';
 /** The member's details and notification preferences. */
 export function useProfile(select) {
   const memberId = useMember()?.id;
-  return useQuery({
-    queryKey: ['profile', memberId],
-    queryFn: () => ProfileService.load(memberId),
-    enabled: Boolean(memberId),
-    select,
-  });
+  // The client is named because the first screen is drawn above its provider.
+  return useQuery(
+    {
+      queryKey: ['profile', memberId],
+      queryFn: () => ProfileService.load(memberId),
+      enabled: Boolean(memberId),
+      select,
+    },
+    queryClient,
+  );
 }
 
 export const useIsEditor = () => useProfile((profile) => profile.isEditor).data ?? false;

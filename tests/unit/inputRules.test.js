@@ -11,7 +11,8 @@ const withUrl = (url) => ({ links: [{ label: 'Apply', url }] });
 
 test('a draft needs a title and a category; publishing needs a description, a date and a link', () => {
   const bare = { description: ' ', deadline: '', links: [BLANK_LINK] };
-  expect(check(bare, false)).toMatchObject({ errors: {}, values: { links: [], deadline: null } });
+  expect(check(bare, false).errors).toEqual({});
+  expect(check(bare, false).values).toMatchObject({ links: [], deadline: null });
   expect(Object.keys(check({ ...bare, title: '', category: '' }, false).errors)).toEqual([
     'title',
     'category',
@@ -61,9 +62,9 @@ test('pasted text is cleaned, and an error stays with its own row', () => {
     description: 'a\nb',
     links: [{ url: 'https://Example.org/A?b=c' }],
   });
-  expect(check({ links: [BLANK_LINK, { label: '', url: 'https://пример.рф' }] }).errors).toEqual({
-    'links.1.label': 'Enter a label',
-  });
+  const links = [BLANK_LINK, { label: '', url: 'https://пример.рф' }, { label: 'Rules', url: '' }];
+  expect(check({ links }).errors).toEqual({ 'links.2.url': 'Enter the link' });
+  expect(check({ links }).values.links[0].label).toBe('Website');
 });
 
 test.each([
