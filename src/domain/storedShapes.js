@@ -21,4 +21,5 @@ export const isMember = (member) => isText(member?.id) && isText(member.email);
 export const isProfile = (profile) =>
   isText(profile?.displayName) && Array.isArray(profile.categories);
 export const isNoticeList = isListOf(isNotice);
+export const isReadList = isListOf((read) => isText(read?.opportunityId));
 export const isPushReceipt = (receipt) => isText(receipt?.id) && isText(receipt.token);

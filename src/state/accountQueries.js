@@ -1,14 +1,15 @@
 import { CACHE_BYTES, takeWithin } from '../domain/cacheBudget';
-import { isNoticeList, isProfile } from '../domain/storedShapes';
+import { isNoticeList, isProfile, isReadList } from '../domain/storedShapes';
 import { DiskService } from '../services/DiskService';
 import { queryClient } from './queryClient';
 
 const same = (value) => value;
 
-// Queries keyed [name, memberId] that stay readable offline.
+// Queries keyed [name, memberId] that outlive a restart.
 const STORED = {
   profile: { isValid: isProfile, pack: same, unpack: same },
   unread: { isValid: Number.isInteger, pack: same, unpack: same },
+  unsentReads: { isValid: isReadList, pack: same, unpack: same },
   notices: {
     isValid: isNoticeList,
     pack: ({ pages }) => takeWithin(pages.flat(), CACHE_BYTES.notices),
@@ -21,9 +22,9 @@ export async function openAccountQueries(memberId) {
   const disk = DiskService.accountCache(memberId);
   await Promise.all(
     Object.entries(STORED).map(async ([name, { isValid, unpack }]) => {
+      queryClient.setQueryDefaults([name], { gcTime: Infinity });
       const value = await disk.read(name, isValid);
       if (value === undefined) return;
-      queryClient.setQueryDefaults([name], { gcTime: Infinity });
       queryClient.setQueryData([name, memberId], unpack(value), { updatedAt: 1 });
     }),
   );

@@ -7,18 +7,17 @@ import { usePagedQuery } from './usePagedQuery';
 
 // Notices opened but not yet marked on the server. Each load sends these first,
 // so a reply never shows an opened notice as unread.
-const unsentReads = new Set();
+const unsentReads = (memberId) => ['unsentReads', memberId];
 const inTurn = createTurns();
 
 const sendReads = (memberId) =>
   inTurn(async () => {
-    for (const read of unsentReads) {
-      if (read.memberId === memberId) {
-        await NoticeService.markRead(memberId, read).catch((error) => {
-          if (error.kind !== 'invalid') throw error;
-        });
-      }
-      unsentReads.delete(read);
+    const next = () => queryClient.getQueryData(unsentReads(memberId))?.[0];
+    while (next()) {
+      await NoticeService.markRead(memberId, next()).catch((error) => {
+        if (error.kind !== 'invalid') throw error;
+      });
+      queryClient.setQueryData(unsentReads(memberId), (reads) => reads?.slice(1));
     }
   });
 
@@ -63,7 +62,10 @@ export function markRead({ opportunityId, kind }) {
   const matches = (notice) =>
     !notice.readAt && notice.opportunityId === opportunityId && notice.kind === kind;
   const opened = loadedNotices(memberId).filter(matches).length;
-  unsentReads.add({ memberId, opportunityId, kind });
+  queryClient.setQueryData(unsentReads(memberId), (reads = []) => [
+    ...reads,
+    { opportunityId, kind },
+  ]);
   showAsRead(memberId, matches, (count = 0) => Math.max(0, count - opened));
 }
 

@@ -88,9 +88,8 @@ test('"Mark all read" covers pages not yet loaded, and days head the list', asyn
   await app.sees('Yesterday');
 });
 
-test('notices are readable without the server, and a read made then is sent later', async ({
+test('notices are readable without the server, and a read made then outlives a restart', async ({
   app,
-  page,
 }) => {
   const [member, item] = await Promise.all([
     createMember(),
@@ -104,6 +103,7 @@ test('notices are readable without the server, and a read made then is sent late
   await expect(app.tab('Notifications, 1 unread')).toBeVisible();
   await app.text(item.title).click();
   await app.sees(item.description);
+  await app.reload();
   await mend();
   await app.foreground();
   await expect.poll(() => unreadOnServer(member)).toBe(0);

@@ -28,9 +28,10 @@ test('format 1 opens whole, beside a damaged value and another project’s data'
   expect(useFavorites.getState().waiting).toEqual({ a: format1['account/m/queue/a'] });
   expect(useFavorites.getState().confirmed).toEqual({ a: format1['account/m/cache/favorites/a'] });
   expect(useAlertsSetup.getState().offered).toBe(false);
-  expect(queryClient.getQueryData(['profile', 'm'])).toEqual(format1['account/m/cache/profile']);
+  for (const name of ['profile', 'unread', 'unsentReads']) {
+    expect(queryClient.getQueryData([name, 'm'])).toEqual(format1[`account/m/cache/${name}`]);
+  }
   expect(queryClient.getQueryData(['notices', 'm']).pages).toEqual([
     format1['account/m/cache/notices'],
   ]);
-  expect(queryClient.getQueryData(['unread', 'm'])).toBe(1);
 });
