@@ -11,11 +11,16 @@ export const FavoriteService = {
       patient ? PATIENT_LIMIT_MS : undefined,
     ),
 
-  /** Applies `[{ id, saved }]`, and gives the ids that can no longer be saved. */
-  async send(memberId, changes) {
-    const { dropped } = await askAs(memberId, (client) =>
-      client.rpc('apply_favorite_changes', { p_member: memberId, p_changes: changes }),
-    );
-    return dropped;
-  },
+  /**
+   * Applies `[{ id, saved }]` if `version` is the server's. Gives `{ applied, version, dropped }`,
+   * where `dropped` holds the ids that can no longer be saved.
+   */
+  send: (memberId, changes, version) =>
+    askAs(memberId, (client) =>
+      client.rpc('apply_favorite_changes', {
+        p_member: memberId,
+        p_changes: changes,
+        p_version: version,
+      }),
+    ),
 };

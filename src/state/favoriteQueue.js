@@ -19,10 +19,12 @@ export const NO_FAVORITES = {
 
 /** Fills `store` from `disk`, and keeps both in step with `server` until it is closed. */
 export async function openFavoriteQueue({ store, disk, server, onDropped, onDiskFailure }) {
-  store.setState({ ...NO_FAVORITES, ...(await disk.read()) });
+  const { version: storedVersion, ...stored } = await disk.read();
+  store.setState({ ...NO_FAVORITES, ...stored });
 
   const onDisk = createTurns();
   const held = new Set();
+  let version = storedVersion;
   let closed = false;
   let sending = false;
   let sendAgain = false;
@@ -58,9 +60,13 @@ export async function openFavoriteQueue({ store, disk, server, onDropped, onDisk
     for (let batch = nextBatch(); batch.length && !closed; batch = nextBatch()) {
       await onDisk(() => {}); // Every change in the batch is stored by now.
       if (closed) return;
-      const dropped = await server.send(batch.map(({ item, saved }) => ({ id: item.id, saved })));
+      const changes = batch.map(({ item, saved }) => ({ id: item.id, saved }));
+      const reply = await server.send(changes, version);
       if (closed) return;
-      settle(batch, dropped);
+      // After a lost reply or another device's batch our version is old, and the loop sends again.
+      if (reply.applied) settle(batch, reply.dropped);
+      version = reply.version;
+      onDisk(() => disk.storeVersion(version));
     }
   }
 

@@ -26,12 +26,12 @@ export async function openFavorites(memberId) {
     store: useFavorites,
     disk: createFavoriteDisk({
       queueFolder: DiskService.account(memberId).folder('queue'),
-      savedFolder: DiskService.accountCache(memberId).folder('favorites'),
+      cacheFolder: DiskService.accountCache(memberId),
     }),
     server: {
       isReachable: NetworkService.isOnline,
       loadAll: (options) => FavoriteService.loadAll(memberId, options),
-      send: (changes) => FavoriteService.send(memberId, changes),
+      send: (changes, version) => FavoriteService.send(memberId, changes, version),
     },
     onDropped: reportDropped,
     onDiskFailure: () =>

@@ -1,10 +1,10 @@
 // Every published item seen lately, whatever chip or search brought it. All of it is
 // public, so it belongs to the device and not to an account.
+import debounce from 'lodash.debounce';
 import { create } from 'zustand';
 import { CACHE_BYTES, takeWithin } from '../domain/cacheBudget';
 import { mergePage, selectFeed, uniqueById } from '../domain/feed';
 import { isItemList } from '../domain/storedShapes';
-import debounce from 'lodash.debounce';
 import { DiskService } from '../services/DiskService';
 import { useDevice } from './device';
 

@@ -13,10 +13,19 @@ begin
 end;
 $$;
 
+-- Counts a member's applied batches. A request that the phone gave up on can still arrive after a
+-- newer one; it then names an old version, and cannot undo the later tap.
+create table private.favorite_versions (
+  user_id uuid primary key references public.profiles on delete cascade,
+  version integer not null
+);
+
 -- p_member names whose queue this is, so that it can never be applied under another session.
-create function public.apply_favorite_changes(p_member uuid, p_changes jsonb) returns json
+create function public.apply_favorite_changes(p_member uuid, p_changes jsonb, p_version integer)
+returns json
 language plpgsql security definer set search_path = '' as $$
 declare
+  latest integer;
   saves uuid[];
   removals uuid[];
 begin
@@ -32,6 +41,13 @@ begin
   ) then
     raise invalid_parameter_value using message = 'Send up to 500 changes, each with id and saved.';
   end if;
+
+  latest := coalesce((select version from private.favorite_versions where user_id = p_member), 0);
+  if p_version is distinct from latest then
+    return json_build_object('applied', false, 'version', latest);
+  end if;
+  insert into private.favorite_versions values (p_member, latest + 1)
+  on conflict (user_id) do update set version = excluded.version;
 
   select array_agg(id) filter (where saved), array_agg(id) filter (where not saved)
   into saves, removals
@@ -50,7 +66,7 @@ begin
 
   delete from public.favorites where user_id = p_member and opportunity_id = any (removals);
 
-  return json_build_object('dropped', array(
+  return json_build_object('applied', true, 'version', latest + 1, 'dropped', array(
     select id from unnest(saves) id
     where not exists (select from public.favorites where user_id = p_member and opportunity_id = id)
   ));

@@ -31,16 +31,18 @@ export async function readAllPages(loadPageAfter) {
   return pages;
 }
 
-export const changeFavorites = (member, changes) =>
-  member.client.rpc('apply_favorite_changes', { p_member: member.id, p_changes: changes });
+export const changeFavorites = (member, changes, version = 0) =>
+  member.client.rpc('apply_favorite_changes', {
+    p_member: member.id,
+    p_changes: changes,
+    p_version: version,
+  });
 
-export const favorite = (member, ...items) =>
-  dataOf(
-    changeFavorites(
-      member,
-      items.map(({ id }) => ({ id, saved: true })),
-    ),
-  );
+export async function favorite(member, ...items) {
+  const saves = items.map(({ id }) => ({ id, saved: true }));
+  const reply = await dataOf(changeFavorites(member, saves));
+  return reply.applied ? reply : dataOf(changeFavorites(member, saves, reply.version));
+}
 
 export const updateItem = (client, { id }, changes) =>
   client.from('opportunities').update(changes).eq('id', id);

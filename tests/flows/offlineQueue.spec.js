@@ -52,6 +52,35 @@ test('a change survives a restart in mid-request', async ({ app, page }) => {
   await serverHas(camp);
 });
 
+test('a removal that reaches the server late does not undo a newer save', async ({ app, page }) => {
+  await Promise.all([page.waitForResponse(`**/${WRITE}`), app.saveHeart(camp.title).click()]);
+  const mend = await app.breakCalls(WRITE);
+  const [removal] = await Promise.all([
+    page.waitForRequest(`**/${WRITE}`),
+    app.savedHeart(camp.title).click(),
+  ]);
+  await app.sees('1 change waiting');
+  await app.saveHeart(camp.title).click();
+  await mend();
+  await expect(app.text('1 change waiting')).toBeHidden();
+
+  await expect(await page.request.fetch(removal)).toBeOK();
+  await serverHas(camp);
+});
+
+test('two phones of one member both get their changes through', async ({ app, otherPhone }) => {
+  const tablet = await otherPhone();
+  await tablet.signIn(member);
+  await app.goOffline();
+  await app.saveHeart(camp.title).click();
+  await tablet.saveHeart(grant.title).click();
+  await serverHas(grant);
+  await app.goOnline();
+  await expect.poll(() => favoriteIds(member)).toHaveLength(2);
+  await app.openTab('Favorites');
+  await app.lists([camp.title, grant.title]);
+});
+
 test('changes wait in sight while the server is down, and go by themselves', async ({ app }) => {
   const mend = await app.intercept(WRITE, (route) => route.fulfill({ status: 503, json: {} }));
   await app.saveHeart(camp.title).click();

@@ -25,6 +25,9 @@ export class QueueRig {
   dropped = [];
   files = {};
   accounts = {};
+  versions = {};
+  /** Requests that the phone has stopped waiting for. They can still reach the server. */
+  abandoned = [];
 
   serverOf = (member = this.member) => (this.accounts[member] ??= new Set());
   storedQueue = (member = this.member) => Object.keys(this.files[`${member}/queue`] ?? {});
@@ -39,7 +42,13 @@ export class QueueRig {
         else values[key] = value;
       }
     };
-    return { write, cache: write, readAll: async () => JSON.parse(JSON.stringify(values)) };
+    return {
+      write,
+      cache: write,
+      read: async (key) => values[key],
+      readAll: async () => JSON.parse(JSON.stringify(values)),
+      folder: (child) => this.#folder(`${name}/${child}`),
+    };
   }
 
   #request(work) {
@@ -54,8 +63,8 @@ export class QueueRig {
           resolve(request.arrive());
           return pass();
         },
-        fail(kind = 'offline') {
-          end();
+        fail: (kind = 'offline') => {
+          this.abandoned.push(...end());
           reject({ kind });
           return pass();
         },
@@ -64,13 +73,17 @@ export class QueueRig {
     });
   }
 
-  #apply(member, changes) {
+  #apply(member, changes, version) {
+    const latest = this.versions[member] ?? 0;
+    if (version !== latest) return { applied: false, version: latest };
+    this.versions[member] = latest + 1;
     const saved = this.serverOf(member);
     for (const change of changes) {
       if (!change.saved) saved.delete(change.id);
       else if (!this.unavailable.has(change.id)) saved.add(change.id);
     }
-    return changes.filter((change) => change.saved && !saved.has(change.id)).map(({ id }) => id);
+    const refused = changes.filter((change) => change.saved && !saved.has(change.id));
+    return { applied: true, version: latest + 1, dropped: refused.map(({ id }) => id) };
   }
 
   async #open(member) {
@@ -79,14 +92,14 @@ export class QueueRig {
       store: this.store,
       disk: createFavoriteDisk({
         queueFolder: this.#folder(`${member}/queue`),
-        savedFolder: this.#folder(`${member}/saved`),
+        cacheFolder: this.#folder(`${member}/cache`),
       }),
       server: {
         isReachable: () => this.online,
         loadAll: () => this.#request(() => [...this.serverOf(member)].map((id) => anItem({ id }))),
-        send: (changes) => {
+        send: (changes, version) => {
           if (this.online) this.writes.push({ member, changes });
-          return this.#request(() => this.#apply(member, changes));
+          return this.#request(() => this.#apply(member, changes, version));
         },
       },
       onDropped: (items) => this.dropped.push(...items),
@@ -96,7 +109,7 @@ export class QueueRig {
   /** Kills the app, with whatever it had under way, and starts it. */
   start(member = this.member ?? 'first') {
     jest.clearAllTimers();
-    this.requests = [];
+    this.abandoned.push(...this.requests.splice(0));
     this.diskSteps = [];
     this.store = createStore(() => NO_FAVORITES);
     return this.#open(member).then(() => this.wake());

@@ -66,6 +66,24 @@ describe('3. the last tap wins', () => {
     await phone.answerAll();
     expect([...phone.serverOf()]).toEqual([]);
   });
+
+  test('a request that timed out cannot undo a later tap', async () => {
+    await phone.tap('a');
+    await phone.requests[0].fail();
+    await phone.tap('a');
+    await phone.answerAll();
+    phone.abandoned[0].arrive();
+    expect([...phone.serverOf()]).toEqual([]);
+  });
+
+  test('a tap after a restart takes one request', async () => {
+    for (const id of ['a', 'b']) {
+      await phone.start();
+      await phone.tap(id);
+      await phone.answerAll();
+    }
+    expect(phone.writes).toHaveLength(2);
+  });
 });
 
 describe('4. a refresh never flips a heart back', () => {

@@ -31,6 +31,7 @@ const STEPS = {
     someRequest(phone, pick)?.arrive();
     return someRequest(phone, pick)?.fail();
   },
+  arriveLate: ({ abandoned }, _, pick) => abandoned.at(-1 - pick)?.arrive(),
   refresh: (phone) => phone.refresh(),
   wait: (_, __, pick) => pass(pick * 1000),
   writeToDisk: (phone) => phone.diskSteps.shift()?.(),
@@ -40,9 +41,7 @@ const STEPS = {
   },
   restart: (phone) => phone.finishDisk().then(() => phone.start()),
   async switchAccount(phone) {
-    // Signing in takes longer than a request lives, but a late reply may still come.
     await phone.finishDisk();
-    phone.requests.forEach((request) => request.arrive());
     await phone.switchTo(MEMBERS.find((member) => member !== phone.member));
   },
 };
@@ -68,6 +67,7 @@ async function play(schedule, slowDisk) {
   for (let turn = 0; turn < MEMBERS.length; turn += 1) {
     await STEPS.switchAccount(phone);
     await phone.answerAll();
+    phone.abandoned.forEach((request) => request.arrive());
     expect(phone.serverOf()).toEqual(lastTaps[phone.member]);
     expect(phone.storedQueue()).toEqual([]);
   }
