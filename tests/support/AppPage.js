@@ -119,14 +119,13 @@ export class AppPage {
     return bodies;
   }
 
-  /** Waits until what is pending has been drawn. */
+  /** Waits until what is pending has been drawn. Chromium can skip an idle callback that has no timeout. */
   settle = () =>
-    this.page.evaluate(
-      () =>
-        new Promise((done) =>
-          requestAnimationFrame(() => requestIdleCallback(() => requestAnimationFrame(done))),
-        ),
-    );
+    this.page.evaluate(async () => {
+      await new Promise(requestAnimationFrame);
+      await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 250 }));
+      await new Promise(requestAnimationFrame);
+    });
 
   storedKeys = () => this.page.evaluate(() => Object.keys(localStorage));
 
