@@ -11,12 +11,15 @@ const KINDS = {
   tinted: (colors) => colors.tones.accent,
   plain: (colors) => ({ text: colors.accent }),
   danger: (colors) => ({ tint: colors.dangerSolid, text: colors.onSolid }),
-  disabled: (colors) => ({ tint: colors.sunken, text: colors.secondary }),
   plainDanger: (colors) => ({ text: colors.danger }),
 };
 
+const greyed = ({ tint }, colors) => ({ tint: tint && colors.sunken, text: colors.secondary });
+
 export function Button({ label, icon, kind = 'solid', small, busy, disabled, style, ...props }) {
-  const { tint, text } = KINDS[disabled ? 'disabled' : kind](useColors());
+  const colors = useColors();
+  const look = KINDS[kind](colors);
+  const { tint, text } = disabled ? greyed(look, colors) : look;
   return (
     <Touchable
       aria-busy={Boolean(busy)}

@@ -90,7 +90,9 @@ export function EditorListScreen({ navigation }) {
       <OpportunityCard
         item={item}
         badge={
-          needsArchiving(item, today) && <Badge tone="warning" icon="hourglass" label="Over" />
+          needsArchiving(item, today) && (
+            <Badge tone="warning" icon="hourglass" label="To archive" />
+          )
         }
         onPress={() => navigation.navigate('EditorForm', { id: item.id })}
       />

@@ -217,7 +217,7 @@ test('the list pages and searches, and archives what is over together', async ({
   await insertItems(Array.from({ length: 25 }, () => ({ deadline: inDays(-1) })));
   await app.press('Refresh');
   await app.press('Published 26');
-  await app.sees('Over');
+  await app.sees('To archive');
   await app.scrollTo(app.text('Oldest change'));
   await app.search('OLDEST');
   await app.lists(['Oldest change']);
