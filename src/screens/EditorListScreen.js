@@ -57,10 +57,8 @@ function FinishedBanner({ count, memberId }) {
       action: 'Archive',
       kind: 'solid',
     });
-    if (confirmed)
-      await run(async () =>
-        showToast(`${plural(await archiveFinished(memberId), 'item')} archived`),
-      );
+    if (!confirmed) return;
+    await run(() => archiveFinished(memberId).then(() => showToast('Moved to the archive')));
   }
 
   return (

@@ -52,5 +52,9 @@ export const ProfileService = {
     );
   },
 
-  deleteAccount: (memberId) => invokeAs(memberId, 'delete-account', {}),
+  deleteAccount: (memberId) =>
+    invokeAs(memberId, 'delete-account', {}).catch((error) => {
+      // Gone already: the reply to an earlier try was lost.
+      if (error.kind !== 'gone') throw error;
+    }),
 };

@@ -1,5 +1,6 @@
 import { AuthService } from './AuthService';
-import { errorForStatus } from './errors';
+import { errorForStatus, ServiceError } from './errors';
+import { retryingFetch } from './retryingFetch';
 import { openClient } from './supabaseClient';
 import { withTimeLimit } from './timeLimit';
 
@@ -8,7 +9,7 @@ let handleRefusedSession = () => {};
 
 // This client knows no session. A member's call names its token, so it can never slip out as a guest's.
 async function dataClient() {
-  client ??= await openClient({ accessToken: async () => null });
+  client ??= await openClient({ accessToken: async () => null, global: { fetch: retryingFetch } });
   return client;
 }
 
@@ -58,6 +59,7 @@ export const invokeAs = (memberId, name, body) =>
       const { data, error, response } = await functions.invoke(name, { body, headers, signal });
       if (!error) return data;
       const reply = response?.status < 500 ? await response.json().catch(() => null) : null;
+      if (reply?.code === 'user_not_found') throw new ServiceError('gone', reply.error);
       throw errorForStatus(response?.status ?? 0, reply?.error);
     }),
   );

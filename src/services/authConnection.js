@@ -1,5 +1,6 @@
 import { DiskService } from './DiskService';
 import { ServiceError } from './errors';
+import { retryingFetch } from './retryingFetch';
 import { openClient } from './supabaseClient';
 import { withTimeLimit } from './timeLimit';
 
@@ -26,7 +27,9 @@ function connect() {
   });
 
   async function fetchOrRetire(url, init) {
-    const response = await fetch(url, { ...init, signal: life.signal }).catch(() => null);
+    // Asking for a token can be repeated; signing up, and sending or spending a code, cannot.
+    const send = url.includes('/token?') ? retryingFetch : fetch;
+    const response = await send(url, { ...init, signal: life.signal }).catch(() => null);
     if (response && !isOutage(url, response)) return response;
     connection.retire(response ? 'server' : 'offline');
     // Left unanswered, the retired client stops here and cannot touch a later session.

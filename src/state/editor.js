@@ -1,11 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
+import { foldText } from '../domain/search';
 import { EditorService } from '../services/EditorService';
 import { OpportunityService } from '../services/OpportunityService';
 import { useDevice, useToday } from './device';
 import { refreshFavorites } from './favorites';
 import { cacheItem } from './feedCache';
 import { useEditorFilters } from './filters';
-import { reload } from './queryClient';
+import { queryClient, reload } from './queryClient';
 import { resumingAfterSignIn } from './session';
 import { usePagedQuery } from './usePagedQuery';
 
@@ -38,9 +39,23 @@ function reloadLists() {
   refreshFavorites();
 }
 
+/** Moves the item to the top of its status at once, since the reload can be slow or fail. */
+function placeInLists(id, item) {
+  for (const [key, data] of queryClient.getQueriesData({ queryKey: ['editor'] })) {
+    if (!data?.pages) continue;
+    const [, , status, search] = key;
+    const pages = data.pages.map((page) => page.filter((row) => row.id !== id));
+    if (item?.status === status && foldText(item.title).includes(foldText(search))) {
+      pages[0].unshift(item);
+    }
+    queryClient.setQueryData(key, { ...data, pages });
+  }
+}
+
 /** Brings the editor's own lists up to date; `item` is null once deleted. */
 export function showItemChange(id, item) {
   cacheItem(id, item);
+  placeInLists(id, item);
   if (item) useEditorFilters.getState().choose(item.status);
   reloadLists();
 }
@@ -50,16 +65,13 @@ export async function deleteItem(memberId, id) {
   showItemChange(id, null);
 }
 
-/** Archives every published item that is over, and gives how many there were. */
+/** Archives every published item that is over. */
 export async function archiveFinished(memberId) {
   const archiveBatch = () => EditorService.archiveFinished(memberId, useDevice.getState().today);
-  let total = 0;
   try {
-    for (;;) {
-      const count = await resumingAfterSignIn(memberId, archiveBatch);
-      if (count === 0) return total;
-      total += count;
-    }
+    let count;
+    do count = await resumingAfterSignIn(memberId, archiveBatch);
+    while (count > 0);
   } finally {
     reloadLists();
   }

@@ -103,6 +103,22 @@ for (const call of ['save_opportunity', 'v1/publish']) {
   });
 }
 
+test('one tap publishes over a connection that breaks, and the list shows it at once', async ({
+  app,
+}) => {
+  await app.press('Published 0');
+  await app.sees('Nothing is published');
+  await fillNewItem(app);
+  await app.loseReplies('save_opportunity', { times: 1 });
+  await app.loseReplies('v1/publish', { times: 1 });
+  await app.hangCalls('editor_page');
+  await app.press('Publish');
+  await app.sees('Published. Members are being notified.');
+  await app.lists(['Travel Grant']);
+  expect(await stored()).toMatchObject([{ status: 'published' }]);
+  expect(await rowsOf('notices', editor)).toHaveLength(1);
+});
+
 test('the form is kept offline, on leaving, and through an expired session', async ({ app }) => {
   await fillNewItem(app);
   await app.goOffline();

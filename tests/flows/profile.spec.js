@@ -41,6 +41,18 @@ test('acceptance 11: typing DELETE removes the account, here and on the server',
   await app.sees('Wrong email or password.');
 });
 
+test('a deletion whose reply is lost still ends here', async ({ app }) => {
+  await app.signIn(member, 'Profile');
+  await app.expireAccessToken();
+  await app.loseReplies('v1/token', { times: 1 });
+  await app.loseReplies('delete-account', { times: 1 });
+  await app.press('Delete account');
+  await app.fill({ 'Type DELETE to confirm': 'DELETE' });
+  await app.inDialog('Delete account').click();
+  await app.sees('Your account was deleted');
+  expect(await rowsOf('notification_prefs', member)).toEqual([]);
+});
+
 test('details are checked inline, cleaned and saved', async ({ app }) => {
   await app.signIn(member, 'Profile');
   await app.fill({ 'Display name': ' ', 'City or school': 'x'.repeat(81) });

@@ -96,9 +96,9 @@ export class AppPage {
   goOnline = () => this.page.context().setOffline(false);
 
   /** Handles matching calls to the server. Gives a function that ends this. */
-  async intercept(path, handle) {
+  async intercept(path, handle, options) {
     const matches = (url) => url.href.startsWith(instance.url) && url.pathname.includes(path);
-    await this.page.route(matches, handle);
+    await this.page.route(matches, handle, options);
     return () => this.page.unroute(matches, handle);
   }
 
@@ -107,8 +107,9 @@ export class AppPage {
 
   hangCalls = (path = '') => this.intercept(path, () => {});
 
-  /** These calls reach the server, but their replies never come back. */
-  loseReplies = (path) => this.intercept(path, (route) => route.fetch().then(() => route.abort()));
+  /** These calls reach the server, but their replies never come back. Takes `{ times }`. */
+  loseReplies = (path, options) =>
+    this.intercept(path, (route) => route.fetch().then(() => route.abort()), options);
 
   /** Collects the bodies of matching calls as they are made. */
   watchCalls(path) {

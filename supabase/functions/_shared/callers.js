@@ -10,6 +10,9 @@ export async function requireMember(request) {
   if (jwt) {
     const { data, error } = await operator.auth.getUser(jwt);
     if (!error) return data.user.id;
+    if (error.code === 'user_not_found') {
+      throw new HttpError(401, 'This account was deleted.', error.code);
+    }
     // An outage of Auth must not read as an expired session.
     if (!REFUSALS.includes(error.status)) throw error;
   }

@@ -2,9 +2,10 @@ import { corsHeaders } from 'npm:@supabase/supabase-js@2.109.0/cors';
 
 /** An answer meant for the caller, in plain words. */
 export class HttpError extends Error {
-  constructor(status, message) {
+  constructor(status, message, code) {
     super(message);
     this.status = status;
+    this.code = code;
   }
 }
 
@@ -18,7 +19,9 @@ export function servePost(handle) {
     try {
       return reply(200, await handle(request));
     } catch (error) {
-      if (error instanceof HttpError) return reply(error.status, { error: error.message });
+      if (error instanceof HttpError) {
+        return reply(error.status, { error: error.message, code: error.code });
+      }
       console.error(error);
       return reply(500, { error: 'Something went wrong on our side. Try again.' });
     }
