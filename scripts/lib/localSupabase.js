@@ -10,8 +10,10 @@ const answers = (url, options) =>
     () => false,
   );
 
-const isServing = async ({ url, publishableKey }) =>
-  (await answers(`${url}/auth/v1/settings`, { headers: { apikey: publishableKey } })) &&
+// The data API gets its first request alone: a new one can fail when several come at once.
+const isServing = async ({ url, publishableKey: apikey }) =>
+  (await answers(`${url}/auth/v1/settings`, { headers: { apikey } })) &&
+  (await answers(`${url}/rest/v1/opportunities?select=id&limit=1`, { headers: { apikey } })) &&
   (await answers(`${url}/functions/v1/publish`, { method: 'OPTIONS' }));
 
 /** The fingerprint of the last start; undefined when the database is new or not running. */
@@ -35,7 +37,7 @@ async function rebuild(cli, plan, wanted, reset) {
   const status = await cli.status();
   await remember(status, 'fingerprint', wanted);
   // The first start downloads the functions' packages.
-  await waitFor('the Edge Functions to start', () => isServing(status), {
+  await waitFor('the local Supabase to answer', () => isServing(status), {
     timeoutMs: 180_000,
     everyMs: 250,
   });
