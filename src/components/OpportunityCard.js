@@ -21,6 +21,8 @@ function Fact({ icon, text }) {
 /** `corner` lies beside the tappable card and not in it, so a screen reader reaches both. */
 export function OpportunityCard({ item, onPress, corner, badge }) {
   const today = useToday();
+  const deadline = describeDeadline(item, today);
+  const dates = describeDates(item, today);
   return (
     <View testID="card">
       <Card onPress={onPress} style={styles.card}>
@@ -42,10 +44,12 @@ export function OpportunityCard({ item, onPress, corner, badge }) {
             </Text>
           ) : null}
         </View>
-        <View style={styles.facts}>
-          <Fact icon="flag-outline" text={describeDeadline(item, today)} />
-          <Fact icon="calendar-clear-outline" text={describeDates(item, today)} />
-        </View>
+        {deadline || dates ? (
+          <View style={styles.facts}>
+            <Fact icon="flag-outline" text={deadline} />
+            <Fact icon="calendar-clear-outline" text={dates} />
+          </View>
+        ) : null}
       </Card>
       {corner && <View style={styles.corner}>{corner}</View>}
     </View>
