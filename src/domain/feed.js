@@ -1,4 +1,4 @@
-import { foldText } from './search.js';
+import { titleMatcher } from './search.js';
 import { cleanLine, countCharacters } from './text.js';
 
 export const PAGE_SIZE = 20;
@@ -20,11 +20,11 @@ export function searchTerm(typed) {
 }
 
 function matcher({ today, category, search }) {
-  const folded = search && foldText(search);
+  const matchesTitle = titleMatcher(search);
   return (item) =>
     (item.deadline ?? NO_DEADLINE) >= today &&
     (!category || item.category === category) &&
-    (!folded || foldText(item.title).includes(folded));
+    matchesTitle(item);
 }
 
 export const selectFeed = (items, filters) => items.filter(matcher(filters)).sort(compareItems);

@@ -40,3 +40,9 @@ export const foldText = (text) =>
     .replace(SPACES, ' ')
     .trim()
     .normalize('NFC');
+
+/** Gives a test of whether an item's title holds `search`. An empty search matches every item. */
+export function titleMatcher(search) {
+  const folded = search && foldText(search);
+  return (item) => !folded || foldText(item.title).includes(folded);
+}

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { foldText } from '../domain/search';
+import { titleMatcher } from '../domain/search';
 import { EditorService } from '../services/EditorService';
 import { OpportunityService } from '../services/OpportunityService';
 import { useDevice, useToday } from './device';
@@ -45,9 +45,7 @@ function placeInLists(id, item) {
     if (!data?.pages) continue;
     const [, , status, search] = key;
     const pages = data.pages.map((page) => page.filter((row) => row.id !== id));
-    if (item?.status === status && foldText(item.title).includes(foldText(search))) {
-      pages[0].unshift(item);
-    }
+    if (item?.status === status && titleMatcher(search)(item)) pages[0].unshift(item);
     queryClient.setQueryData(key, { ...data, pages });
   }
 }
