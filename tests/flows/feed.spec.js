@@ -149,20 +149,21 @@ test('no item repeats or is skipped when the feed changes between pages', async 
 
 test('a failed later page keeps the cards, and Detail keeps the place', async ({ app }) => {
   await numbered(70);
+  const calls = app.watchCalls('feed_page');
   await app.open();
   await app.sees('Camp no. 100');
   const mend = await app.breakCalls('feed_page');
   await app.scrollTo(app.text('Couldn’t load more'));
   await app.sees('Camp no. 119');
   await mend();
-  const calls = app.watchCalls('feed_page');
   await app.press('Retry');
   await app.scrollTo(app.text('Camp no. 122'));
 
   await app.openCard('Camp no. 122');
   await app.press('Back');
   await expect(app.text('Camp no. 122')).toBeInViewport();
-  expect(calls).toHaveLength(1);
+  // The first page, four tries at the second, and Retry.
+  expect(calls).toHaveLength(6);
 });
 
 test('a slow earlier reply never replaces a later one', async ({ app, page }) => {
