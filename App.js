@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { ErrorBoundary } from './src/components/ErrorBoundary';
-import { ThemeProvider } from './src/components/theming';
+import { ErrorBoundary } from './src/components/ui/feedback/ErrorBoundary';
+import { ThemeProvider } from './src/components/ui/theming';
 import { Launch } from './src/navigation/Launch';
 import { ErrorScreen } from './src/screens/ErrorScreen';
 

@@ -3,7 +3,16 @@ const { defineConfig } = require('eslint/config');
 const globals = require('globals');
 
 // Imports run only down this list.
-const LAYERS = ['navigation', 'screens', 'components', 'state', 'services', 'domain', 'config'];
+const LAYERS = [
+  'navigation',
+  'screens',
+  'components',
+  'hooks',
+  'state',
+  'services',
+  'domain',
+  'config',
+];
 const zones = LAYERS.slice(1).map((layer, index) => ({
   target: `./src/${layer}`,
   from: LAYERS.slice(0, index + 1).map((above) => `./src/${above}`),

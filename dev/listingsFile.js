@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { shiftDay } from '../src/domain/dates.js';
-import { cleanItem, validateItem } from '../src/domain/itemRules.js';
+import { cleanItem, validateItem } from '../src/domain/item/itemRules.js';
 import { plural } from '../src/domain/text.js';
 import { stableId } from './stableId.js';
 

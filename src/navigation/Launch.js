@@ -1,10 +1,10 @@
 import { startTransition, useEffect, useState } from 'react';
-import { useAppFonts } from '../components/useAppFonts';
+import { useAppFonts } from '../hooks/useAppFonts';
 import { missingSettings } from '../config/settings';
 import { FirstFeedScreen } from '../screens/FirstFeedScreen';
 import { SetupScreen } from '../screens/SetupScreen';
-import { AppService } from '../services/AppService';
-import { restoreDevice } from '../state/lifecycle';
+import { AppService } from '../services/device/AppService';
+import { restoreDevice } from '../state/app/lifecycle';
 
 // The splash stays until the fonts and the cached feed can be drawn.
 AppService.holdSplash();

@@ -1,14 +1,14 @@
 import { DefaultTheme, NavigationContainer, useNavigation } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
-import { QuestionHost } from '../components/QuestionHost';
-import { useColors } from '../components/theming';
-import { ToastHost } from '../components/ToastHost';
-import { useOpenItem } from '../components/useOpenItem';
-import { watchDevice } from '../state/lifecycle';
-import { watchPush } from '../state/push';
-import { queryClient } from '../state/queryClient';
-import { useSession } from '../state/session';
+import { QuestionHost } from '../components/ui/overlays/QuestionHost';
+import { useColors } from '../components/ui/theming';
+import { ToastHost } from '../components/ui/overlays/ToastHost';
+import { useOpenItem } from '../hooks/useOpenItem';
+import { watchDevice } from '../state/app/lifecycle';
+import { watchPush } from '../state/notices/alerts/push';
+import { queryClient } from '../state/app/queryClient';
+import { useSession } from '../state/account/session';
 import { linking } from './linking';
 import { StackNavigator } from './StackNavigator';
 

@@ -1,12 +1,12 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { memo } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { useReducedMotion } from '../components/useReducedMotion';
+import { useReducedMotion } from '../hooks/useReducedMotion';
 import { DetailScreen } from '../screens/DetailScreen';
-import { EditorFormScreen } from '../screens/EditorFormScreen';
-import { PrivacyScreen } from '../screens/PrivacyScreen';
-import { SignInScreen } from '../screens/SignInScreen';
-import { settleSignIn } from '../state/account';
+import { EditorFormScreen } from '../screens/editor/EditorFormScreen';
+import { PrivacyScreen } from '../screens/account/PrivacyScreen';
+import { SignInScreen } from '../screens/account/SignInScreen';
+import { settleSignIn } from '../state/account/account';
 import { screenLayout } from './screenLayout';
 import { TabNavigator } from './TabNavigator';
 

@@ -1,16 +1,16 @@
 import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon } from '../components/Icon';
-import { themedStyles, useColors } from '../components/theming';
+import { Icon } from '../components/ui/content/Icon';
+import { themedStyles, useColors } from '../components/ui/theming';
 import { fonts, size } from '../config/theme';
-import { EditorListScreen } from '../screens/EditorListScreen';
+import { EditorListScreen } from '../screens/editor/EditorListScreen';
 import { FavoritesScreen } from '../screens/FavoritesScreen';
 import { FeedScreen } from '../screens/FeedScreen';
 import { NotificationsScreen } from '../screens/NotificationsScreen';
-import { ProfileScreen } from '../screens/ProfileScreen';
-import { useUnreadCount } from '../state/notices';
-import { useIsEditor } from '../state/profile';
+import { ProfileScreen } from '../screens/account/ProfileScreen';
+import { useUnreadCount } from '../state/notices/notices';
+import { useIsEditor } from '../state/account/profile';
 import { screenLayout } from './screenLayout';
 
 const Tab = createBottomTabNavigator();

@@ -1,4 +1,4 @@
-import { AppService } from '../services/AppService';
+import { AppService } from '../services/device/AppService';
 
 export const linking = {
   prefixes: AppService.linkPrefixes(),

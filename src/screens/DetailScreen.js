@@ -1,13 +1,13 @@
 import { useState } from 'react';
-import { BackBar } from '../components/BackBar';
-import { HeartButton } from '../components/HeartButton';
-import { IconButton } from '../components/IconButton';
-import { ItemDetails } from '../components/ItemDetails';
-import { MissingItem } from '../components/MissingItem';
-import { Screen } from '../components/Screen';
-import { ScrollBody } from '../components/ScrollBody';
-import { ShareDialog } from '../components/ShareDialog';
-import { useOpportunity } from '../state/useOpportunity';
+import { BackBar } from '../components/ui/layout/BackBar';
+import { HeartButton } from '../components/item/HeartButton';
+import { IconButton } from '../components/ui/controls/IconButton';
+import { ItemDetails } from '../components/item/detail/ItemDetails';
+import { MissingItem } from '../components/item/detail/MissingItem';
+import { Screen } from '../components/ui/layout/Screen';
+import { ScrollBody } from '../components/ui/layout/ScrollBody';
+import { ShareDialog } from '../components/item/detail/ShareDialog';
+import { useOpportunity } from '../state/feed/useOpportunity';
 
 export function DetailScreen({ route }) {
   const { item, failed, retry } = useOpportunity(route.params.id);

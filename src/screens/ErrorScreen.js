@@ -1,14 +1,14 @@
-import { Button } from '../components/Button';
-import { Card } from '../components/Card';
-import { Screen } from '../components/Screen';
-import { ScreenTitle } from '../components/ScreenTitle';
-import { ScrollBody } from '../components/ScrollBody';
-import { StateMessage } from '../components/StateMessage';
-import { Text } from '../components/Text';
-import { ToastHost } from '../components/ToastHost';
+import { Button } from '../components/ui/controls/Button';
+import { Card } from '../components/ui/content/Card';
+import { Screen } from '../components/ui/layout/Screen';
+import { ScreenTitle } from '../components/ui/layout/ScreenTitle';
+import { ScrollBody } from '../components/ui/layout/ScrollBody';
+import { StateMessage } from '../components/ui/feedback/StateMessage';
+import { Text } from '../components/ui/content/Text';
+import { ToastHost } from '../components/ui/overlays/ToastHost';
 import { crashReport } from '../domain/crashReport';
-import { AboutService } from '../services/AboutService';
-import { shareAsText } from '../state/sharing';
+import { AboutService } from '../services/device/AboutService';
+import { shareAsText } from '../state/app/sharing';
 
 export function ErrorScreen({ error, onRetry }) {
   const report = crashReport(error, AboutService);

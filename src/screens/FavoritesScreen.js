@@ -1,16 +1,16 @@
 import { useCallback, useMemo, useState } from 'react';
-import { FavoriteRow } from '../components/FavoriteRow';
-import { FavoritesSummary } from '../components/FavoritesSummary';
-import { GuestInvite } from '../components/GuestInvite';
-import { InfoRow } from '../components/InfoRow';
-import { ListView } from '../components/ListView';
-import { RefreshButton } from '../components/RefreshButton';
-import { Screen } from '../components/Screen';
-import { ScreenTitle } from '../components/ScreenTitle';
-import { useOnFocus } from '../components/useOnFocus';
-import { syncFavorites } from '../state/favorites';
-import { useMember } from '../state/session';
-import { useFavoriteGroups } from '../state/useFavoriteGroups';
+import { FavoriteRow } from '../components/favorites/FavoriteRow';
+import { FavoritesSummary } from '../components/favorites/FavoritesSummary';
+import { GuestInvite } from '../components/account/GuestInvite';
+import { InfoRow } from '../components/ui/content/InfoRow';
+import { ListView } from '../components/ui/layout/ListView';
+import { RefreshButton } from '../components/ui/controls/RefreshButton';
+import { Screen } from '../components/ui/layout/Screen';
+import { ScreenTitle } from '../components/ui/layout/ScreenTitle';
+import { useOnFocus } from '../hooks/useOnFocus';
+import { syncFavorites } from '../state/favorites/favorites';
+import { useMember } from '../state/account/session';
+import { useFavoriteGroups } from '../state/favorites/useFavoriteGroups';
 
 const INVITATION = {
   icon: 'heart',

@@ -1,13 +1,13 @@
 import { useCallback } from 'react';
-import { AlertsSetupCard } from '../components/AlertsSetupCard';
-import { FeedCard } from '../components/FeedCard';
-import { FeedHeader } from '../components/FeedHeader';
-import { ListView } from '../components/ListView';
-import { RefreshButton } from '../components/RefreshButton';
-import { Screen } from '../components/Screen';
-import { useOpenItem } from '../components/useOpenItem';
-import { useFeedFilters } from '../state/filters';
-import { useFeed } from '../state/useFeed';
+import { AlertsSetupCard } from '../components/account/alerts/AlertsSetupCard';
+import { FeedCard } from '../components/feed/FeedCard';
+import { FeedHeader } from '../components/feed/FeedHeader';
+import { ListView } from '../components/ui/layout/ListView';
+import { RefreshButton } from '../components/ui/controls/RefreshButton';
+import { Screen } from '../components/ui/layout/Screen';
+import { useOpenItem } from '../hooks/useOpenItem';
+import { useFeedFilters } from '../state/app/filters';
+import { useFeed } from '../state/feed/useFeed';
 
 const NO_ITEMS = {
   icon: 'telescope-outline',

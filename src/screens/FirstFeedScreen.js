@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
-import { AlertsSetupCard } from '../components/AlertsSetupCard';
-import { FeedCard } from '../components/FeedCard';
-import { FeedHeader } from '../components/FeedHeader';
-import { Screen } from '../components/Screen';
-import { Skeleton } from '../components/Skeleton';
+import { AlertsSetupCard } from '../components/account/alerts/AlertsSetupCard';
+import { FeedCard } from '../components/feed/FeedCard';
+import { FeedHeader } from '../components/feed/FeedHeader';
+import { Screen } from '../components/ui/layout/Screen';
+import { Skeleton } from '../components/ui/feedback/Skeleton';
 import { space } from '../config/theme';
-import { selectFeed } from '../domain/feed';
-import { AppService } from '../services/AppService';
-import { useFeedCache } from '../state/feedCache';
-import { useFeedCriteria } from '../state/filters';
+import { selectFeed } from '../domain/feed/feed';
+import { AppService } from '../services/device/AppService';
+import { useFeedCache } from '../state/feed/feedCache';
+import { useFeedCriteria } from '../state/app/filters';
 
 const CARDS_ON_A_PHONE = 4;
 

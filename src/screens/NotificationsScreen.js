@@ -1,21 +1,27 @@
 import { useCallback, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../components/Button';
-import { GuestInvite } from '../components/GuestInvite';
-import { ListView } from '../components/ListView';
-import { NoticeRow } from '../components/NoticeRow';
-import { RefreshButton } from '../components/RefreshButton';
-import { Screen } from '../components/Screen';
-import { ScreenTitle } from '../components/ScreenTitle';
-import { Text } from '../components/Text';
-import { useOnFocus } from '../components/useOnFocus';
-import { useOpenItem } from '../components/useOpenItem';
+import { Button } from '../components/ui/controls/Button';
+import { GuestInvite } from '../components/account/GuestInvite';
+import { ListView } from '../components/ui/layout/ListView';
+import { NoticeRow } from '../components/notices/NoticeRow';
+import { RefreshButton } from '../components/ui/controls/RefreshButton';
+import { Screen } from '../components/ui/layout/Screen';
+import { ScreenTitle } from '../components/ui/layout/ScreenTitle';
+import { Text } from '../components/ui/content/Text';
+import { useOnFocus } from '../hooks/useOnFocus';
+import { useOpenItem } from '../hooks/useOpenItem';
 import { space } from '../config/theme';
-import { withDayHeadings } from '../domain/notices';
-import { useToday } from '../state/device';
-import { markAllRead, markRead, reloadNotices, useNotices, useUnreadCount } from '../state/notices';
-import { useMember } from '../state/session';
-import { useAction } from '../state/useAction';
+import { withDayHeadings } from '../domain/notices/notices';
+import { useToday } from '../state/app/device';
+import {
+  markAllRead,
+  markRead,
+  reloadNotices,
+  useNotices,
+  useUnreadCount,
+} from '../state/notices/notices';
+import { useMember } from '../state/account/session';
+import { useAction } from '../state/app/useAction';
 
 const INVITATION = {
   icon: 'notifications',

@@ -1,9 +1,9 @@
-import { Card } from '../components/Card';
-import { Screen } from '../components/Screen';
-import { ScreenTitle } from '../components/ScreenTitle';
-import { ScrollBody } from '../components/ScrollBody';
-import { StateMessage } from '../components/StateMessage';
-import { Text } from '../components/Text';
+import { Card } from '../components/ui/content/Card';
+import { Screen } from '../components/ui/layout/Screen';
+import { ScreenTitle } from '../components/ui/layout/ScreenTitle';
+import { ScrollBody } from '../components/ui/layout/ScrollBody';
+import { StateMessage } from '../components/ui/feedback/StateMessage';
+import { Text } from '../components/ui/content/Text';
 import { missingSettings } from '../config/settings';
 
 export function SetupScreen() {

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { foldText } from '../../src/domain/search.js';
+import { foldText } from '../../src/domain/feed/search.js';
 import { sql } from '../support/backend.js';
 
 const foldInDatabase = async (texts) =>

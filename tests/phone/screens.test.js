@@ -6,9 +6,9 @@ import { openURL } from 'expo-linking';
 import { getLastNotificationResponse, requestPermissionsAsync } from 'expo-notifications';
 import { Linking } from 'react-native';
 import App from '../../App';
-import { storeFeedCacheNow } from '../../src/state/feedCache';
-import { queryClient } from '../../src/state/queryClient';
-import { hideToast } from '../../src/state/toast';
+import { storeFeedCacheNow } from '../../src/state/feed/feedCache';
+import { queryClient } from '../../src/state/app/queryClient';
+import { hideToast } from '../../src/state/app/toast';
 import { clearItems, createMember, insertItem } from '../support/backend.js';
 import { addNotices, favoriteIds, rowsOf } from '../support/records.js';
 

@@ -5,10 +5,10 @@ import { File } from 'expo-file-system';
 import * as Notifications from 'expo-notifications';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import { AppService } from '../../src/services/AppService';
-import { NetworkService } from '../../src/services/NetworkService';
-import { PushGateway } from '../../src/services/PushGateway';
-import { exportItem } from '../../src/state/calendarExport';
+import { AppService } from '../../src/services/device/AppService';
+import { NetworkService } from '../../src/services/device/NetworkService';
+import { PushGateway } from '../../src/services/device/alerts/PushGateway';
+import { exportItem } from '../../src/state/favorites/calendarExport';
 import { readEvents } from '../support/calendar.js';
 import { anItem } from '../support/items.js';
 

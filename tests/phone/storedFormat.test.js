@@ -1,12 +1,12 @@
 // What a phone holds in format 1. Every later release must open it whole: never edit the fixture.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { settings } from '../../src/config/settings';
-import { useAlertsSetup } from '../../src/state/alertsSetup';
-import { useFavorites } from '../../src/state/favorites';
-import { useFeedCache } from '../../src/state/feedCache';
-import { restoreDevice } from '../../src/state/lifecycle';
-import { queryClient } from '../../src/state/queryClient';
-import { useSession } from '../../src/state/session';
+import { useAlertsSetup } from '../../src/state/notices/alerts/alertsSetup';
+import { useFavorites } from '../../src/state/favorites/favorites';
+import { useFeedCache } from '../../src/state/feed/feedCache';
+import { restoreDevice } from '../../src/state/app/lifecycle';
+import { queryClient } from '../../src/state/app/queryClient';
+import { useSession } from '../../src/state/account/session';
 import format1 from './format1.json';
 
 afterAll(() => queryClient.clear());

@@ -2,9 +2,9 @@
 // and a network whose every step the test decides. tests/flows runs it against Supabase.
 import { setImmediate } from 'node:timers/promises';
 import { createStore } from 'zustand/vanilla';
-import { isSaved } from '../../src/domain/favorites.js';
-import { createFavoriteDisk } from '../../src/state/favoriteDisk.js';
-import { NO_FAVORITES, openFavoriteQueue } from '../../src/state/favoriteQueue.js';
+import { isSaved } from '../../src/domain/favorites/favorites.js';
+import { createFavoriteDisk } from '../../src/state/favorites/favoriteDisk.js';
+import { NO_FAVORITES, openFavoriteQueue } from '../../src/state/favorites/favoriteQueue.js';
 import { anItem } from './items.js';
 
 /** Moves Jest's fake clock on, and lets every promise that can go on do so. */

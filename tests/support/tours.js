@@ -2,7 +2,7 @@
 // The screenshots and the accessibility test both take these tours.
 import { sampleItems } from '../../dev/sampleItems.js';
 import { localToday } from '../../src/domain/dates.js';
-import { selectFeed } from '../../src/domain/feed.js';
+import { selectFeed } from '../../src/domain/feed/feed.js';
 import { createMember, insertItems } from './backend.js';
 import { expect, test } from './flowTest.js';
 import { addFavorites, addNotices, archive, inDays } from './records.js';

@@ -1,4 +1,4 @@
-import { deadlinesCalendar, itemCalendar } from '../../src/domain/calendar.js';
+import { deadlinesCalendar, itemCalendar } from '../../src/domain/item/calendar.js';
 import { readEvents } from '../support/calendar.js';
 import { anItem } from '../support/items.js';
 

@@ -1,6 +1,11 @@
 import { execFileSync } from 'node:child_process';
-import { closedOn, countdown, describeDates, needsArchiving } from '../../src/domain/deadlines.js';
-import { groupFavorites } from '../../src/domain/favorites.js';
+import {
+  closedOn,
+  countdown,
+  describeDates,
+  needsArchiving,
+} from '../../src/domain/item/deadlines.js';
+import { groupFavorites } from '../../src/domain/favorites/favorites.js';
 import { anItem, titlesOf, TODAY } from '../support/items.js';
 
 test.each([

@@ -1,4 +1,4 @@
-import { applyChanges } from '../../src/domain/favorites.js';
+import { applyChanges } from '../../src/domain/favorites/favorites.js';
 import { anItem } from '../support/items.js';
 import { pass, QueueRig } from '../support/queueRig.js';
 

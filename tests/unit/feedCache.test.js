@@ -1,6 +1,6 @@
-import { CACHE_BYTES, takeWithin } from '../../src/domain/cacheBudget.js';
+import { CACHE_BYTES, takeWithin } from '../../src/domain/storage/cacheBudget.js';
 import { shiftDay } from '../../src/domain/dates.js';
-import { mergePage, searchTerm, selectFeed } from '../../src/domain/feed.js';
+import { mergePage, searchTerm, selectFeed } from '../../src/domain/feed/feed.js';
 import { anItem, titlesOf, TODAY } from '../support/items.js';
 
 const due = (days, overrides) =>

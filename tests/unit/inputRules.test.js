@@ -1,5 +1,5 @@
-import { checkAccountFields } from '../../src/domain/accountRules.js';
-import { BLANK_LINK, checkItemForm, toFormValues } from '../../src/domain/itemForm.js';
+import { checkAccountFields } from '../../src/domain/account/accountRules.js';
+import { BLANK_LINK, checkItemForm, toFormValues } from '../../src/domain/item/itemForm.js';
 import { anItem } from '../support/items.js';
 
 const check = (changes, publishing = true) =>

@@ -1,0 +1,20 @@
+import { requestSignIn } from '../../state/account/session';
+import { Card } from '../ui/content/Card';
+import { InfoRow } from '../ui/content/InfoRow';
+import { ScrollBody } from '../ui/layout/ScrollBody';
+import { StateMessage } from '../ui/feedback/StateMessage';
+
+/** What a tab offers once signed in. `benefits` hold InfoRow's props. */
+export function GuestInvite({ benefits, children, ...invitation }) {
+  return (
+    <ScrollBody>
+      <StateMessage {...invitation} action={{ label: 'Sign in', onPress: () => requestSignIn() }} />
+      <Card>
+        {benefits.map((benefit) => (
+          <InfoRow key={benefit.title} {...benefit} />
+        ))}
+      </Card>
+      {children}
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { deleteAccount } from '../../../state/account/account';
+import { useSession } from '../../../state/account/session';
+import { showToast } from '../../../state/app/toast';
+import { useAction } from '../../../state/app/useAction';
+import { Banner } from '../../ui/feedback/Banner';
+import { Button } from '../../ui/controls/Button';
+import { Dialog } from '../../ui/overlays/Dialog';
+import { InputBox } from '../../forms/InputBox';
+import { Text } from '../../ui/content/Text';
+
+const PROMPT = 'Type DELETE to confirm';
+
+export function DeleteAccountDialog({ onClose }) {
+  const [typed, setTyped] = useState('');
+  const [error, setError] = useState(null);
+  const [deleting, run] = useAction(setError);
+  // A dialog would cover Sign in, which opens if the session turns out to be over.
+  const signingIn = useSession((state) => state.prompt !== null);
+  if (signingIn) return null;
+
+  const word = typed.trim();
+  const handleDelete = () =>
+    run(() => deleteAccount().then(() => showToast('Your account was deleted')));
+
+  return (
+    <Dialog
+      title="Delete your account?"
+      message="Your profile, favorites, notifications and settings are removed for good."
+      onClose={onClose}
+    >
+      <Text variant="detailStrong">{PROMPT}</Text>
+      <InputBox
+        aria-label={PROMPT}
+        value={typed}
+        onChangeText={setTyped}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+      />
+      {word !== 'DELETE' && word.toUpperCase() === 'DELETE' && (
+        <Text role="alert" variant="detail" color="danger">
+          Use capital letters
+        </Text>
+      )}
+      {error && <Banner role="alert" tone="danger" icon="alert-circle" message={error.message} />}
+      <Button
+        kind="danger"
+        label="Delete account"
+        disabled={word !== 'DELETE'}
+        busy={deleting}
+        onPress={handleDelete}
+      />
+    </Dialog>
+  );
+}

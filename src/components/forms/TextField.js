@@ -1,0 +1,42 @@
+import { useRef, useState } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { Field } from './Field';
+import { IconButton } from '../ui/controls/IconButton';
+import { InputBox } from './InputBox';
+
+/** The return key moves to the field named `next`, or else calls `onSubmit`. */
+export function TextField({ name, label, optional, limit, secret, next, onSubmit, ...inputProps }) {
+  const { setFocus } = useFormContext();
+  const input = useRef(null);
+  const [shown, setShown] = useState(false);
+  const returnKey = !inputProps.multiline && {
+    enterKeyHint: next ? 'next' : 'done',
+    blurOnSubmit: !next,
+    onSubmitEditing: () => (next ? setFocus(next) : onSubmit?.()),
+  };
+  const showButton = secret && (
+    <IconButton
+      icon={shown ? 'eye-off-outline' : 'eye-outline'}
+      color="muted"
+      label={shown ? 'Hide password' : 'Show password'}
+      onPress={() => setShown(!shown)}
+    />
+  );
+
+  return (
+    <Field name={name} label={label} optional={optional} limit={limit} inputRef={input}>
+      {({ onChange, ...control }) => (
+        <InputBox
+          ref={input}
+          aria-label={label}
+          {...control}
+          {...returnKey}
+          {...inputProps}
+          onChangeText={onChange}
+          secureTextEntry={secret && !shown}
+          after={showButton}
+        />
+      )}
+    </Field>
+  );
+}

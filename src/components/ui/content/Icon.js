@@ -1,0 +1,10 @@
+import { Ionicons } from '@react-native-vector-icons/ionicons/static';
+import { useColors } from '../theming';
+
+/** Decoration only: the control or text beside it carries the name. */
+export function Icon({ name, size = 20, color = 'secondary', style }) {
+  const colors = useColors();
+  return (
+    <Ionicons name={name} size={size} color={colors[color] ?? color} style={style} aria-hidden />
+  );
+}

@@ -1,0 +1,53 @@
+import { StyleSheet } from 'react-native';
+import { radius } from '../../../config/theme';
+import { Icon } from '../content/Icon';
+import { Spinner } from '../feedback/Spinner';
+import { Text } from '../content/Text';
+import { useColors } from '../theming';
+import { Touchable } from './Touchable';
+
+const KINDS = {
+  solid: (colors) => ({ tint: colors.solid, text: colors.onSolid }),
+  tinted: (colors) => colors.tones.accent,
+  plain: (colors) => ({ text: colors.accent }),
+  danger: (colors) => ({ tint: colors.dangerSolid, text: colors.onSolid }),
+  plainDanger: (colors) => ({ text: colors.danger }),
+};
+
+const greyed = ({ tint }, colors) => ({ tint: tint && colors.sunken, text: colors.secondary });
+
+export function Button({ label, icon, kind = 'solid', small, busy, disabled, style, ...props }) {
+  const colors = useColors();
+  const look = KINDS[kind](colors);
+  const { tint, text } = disabled ? greyed(look, colors) : look;
+  return (
+    <Touchable
+      aria-busy={Boolean(busy)}
+      disabled={Boolean(disabled)}
+      {...props}
+      style={[styles.button, small ? styles.small : styles.large, { backgroundColor: tint }, style]}
+    >
+      {busy ? (
+        <Spinner aria-hidden color={text} />
+      ) : (
+        icon && <Icon name={icon} size={18} color={text} />
+      )}
+      <Text variant={small ? 'detailStrong' : 'strong'} color={text} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    borderRadius: radius.card,
+  },
+  large: { paddingHorizontal: 16, paddingVertical: 13 },
+  small: { paddingHorizontal: 12, paddingVertical: 8 },
+  label: { flexShrink: 1, textAlign: 'center' },
+});

@@ -1,0 +1,28 @@
+import { askAs } from './connection/api';
+
+const markRead = (memberId, match) =>
+  askAs(memberId, (client) =>
+    client
+      .from('notices')
+      .update({ read_at: new Date().toISOString() })
+      .match({ user_id: memberId, ...match })
+      .is('read_at', null),
+  );
+
+export const NoticeService = {
+  loadPage: (memberId, before) =>
+    askAs(memberId, (client) =>
+      client.rpc('notices_page', {
+        p_before_created_at: before?.createdAt,
+        p_before_id: before?.id,
+      }),
+    ),
+
+  countUnread: (memberId) => askAs(memberId, (client) => client.rpc('unread_notice_count')),
+
+  /** An item and a kind name one notice, and are all that a push carries. */
+  markRead: (memberId, { opportunityId, kind }) =>
+    markRead(memberId, { opportunity_id: opportunityId, kind }),
+
+  markAllRead: (memberId) => markRead(memberId, {}),
+};

@@ -1,0 +1,11 @@
+import { settings } from '../../../config/settings';
+import { AppService } from '../../device/AppService';
+import { ServiceError } from './errors';
+
+/** The SDK loads on first use, because the first screen is drawn from the cache without it. */
+export async function openClient(options) {
+  const { createClient } = await import('@supabase/supabase-js').catch(() => {
+    throw new ServiceError('offline');
+  });
+  return createClient(AppService.reachableUrl(settings.url), settings.key, options);
+}
