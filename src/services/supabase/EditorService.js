@@ -1,8 +1,9 @@
 import { randomUUID } from 'expo-crypto';
-import { askAs, invokeAs } from './connection/api';
+import { callAsMember, invokeAsMember } from './connection/api';
 import { ServiceError } from './connection/errors';
 
-const call = (memberId, name, values) => askAs(memberId, (client) => client.rpc(name, values));
+const call = (memberId, name, values) =>
+  callAsMember(memberId, (client) => client.rpc(name, values));
 
 export const EditorService = {
   /** Ids are made here, so that sending a new item twice makes it once. */
@@ -25,17 +26,17 @@ export const EditorService = {
   save: (memberId, item, expectedUpdatedAt = null) =>
     call(memberId, 'save_opportunity', { p_item: item, p_expected_updated_at: expectedUpdatedAt }),
 
-  publish: (memberId, id) => invokeAs(memberId, 'publish', { opportunityId: id }),
+  publish: (memberId, id) => invokeAsMember(memberId, 'publish', { opportunityId: id }),
 
   async setStatus(memberId, id, status) {
-    const rows = await askAs(memberId, (client) =>
+    const rows = await callAsMember(memberId, (client) =>
       client.from('opportunities').update({ status }).eq('id', id).select('id'),
     );
     if (rows.length === 0) throw new ServiceError('gone');
   },
 
   async remove(memberId, id) {
-    const rows = await askAs(memberId, (client) =>
+    const rows = await callAsMember(memberId, (client) =>
       client.from('opportunities').delete().eq('id', id).select('id'),
     );
     // No rows means "already gone" or "no longer an editor". An editor's call tells which.

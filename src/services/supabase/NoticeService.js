@@ -1,7 +1,7 @@
-import { askAs } from './connection/api';
+import { callAsMember } from './connection/api';
 
 const markRead = (memberId, match) =>
-  askAs(memberId, (client) =>
+  callAsMember(memberId, (client) =>
     client
       .from('notices')
       .update({ read_at: new Date().toISOString() })
@@ -11,14 +11,14 @@ const markRead = (memberId, match) =>
 
 export const NoticeService = {
   loadPage: (memberId, before) =>
-    askAs(memberId, (client) =>
+    callAsMember(memberId, (client) =>
       client.rpc('notices_page', {
         p_before_created_at: before?.createdAt,
         p_before_id: before?.id,
       }),
     ),
 
-  countUnread: (memberId) => askAs(memberId, (client) => client.rpc('unread_notice_count')),
+  countUnread: (memberId) => callAsMember(memberId, (client) => client.rpc('unread_notice_count')),
 
   /** An item and a kind name one notice, and are all that a push carries. */
   markRead: (memberId, { opportunityId, kind }) =>

@@ -1,11 +1,11 @@
-import { askAs, askAsGuest } from './connection/api';
+import { callAsMember, callAsGuest } from './connection/api';
 
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 
 export const OpportunityService = {
   /** The feed is the same for everyone, so it never waits for a session. */
   loadFeedPage: ({ today, category, search }, after) =>
-    askAsGuest((client) =>
+    callAsGuest((client) =>
       client.rpc('feed_page', {
         p_today: today,
         p_category: category,
@@ -20,6 +20,6 @@ export const OpportunityService = {
   async load(memberId, id) {
     if (!UUID.test(id)) return null;
     const build = (client) => client.rpc('get_opportunity', { p_id: id });
-    return memberId ? askAs(memberId, build) : askAsGuest(build);
+    return memberId ? callAsMember(memberId, build) : callAsGuest(build);
   },
 };

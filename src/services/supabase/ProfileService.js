@@ -1,4 +1,4 @@
-import { askAs, invokeAs } from './connection/api';
+import { callAsMember, invokeAsMember } from './connection/api';
 import { ServiceError } from './connection/errors';
 
 const PROFILE_COLUMNS = 'displayName:display_name,place,isEditor:is_editor';
@@ -8,7 +8,7 @@ const SWITCH_COLUMNS = { pushEnabled: 'push_enabled', deadlineReminders: 'deadli
 
 // Row-level security answers "no rows" where one would expect a refusal.
 async function oneRow(memberId, build) {
-  const [row] = await askAs(memberId, build);
+  const [row] = await callAsMember(memberId, build);
   if (!row) throw new ServiceError('refused');
   return row;
 }
@@ -39,7 +39,7 @@ export const ProfileService = {
   saveSwitch(memberId, name, on) {
     const column = SWITCH_COLUMNS[name];
     if (!column) {
-      return askAs(memberId, (client) =>
+      return callAsMember(memberId, (client) =>
         client.rpc('set_category_alerts', { p_category: name, p_enabled: on }),
       );
     }
@@ -53,7 +53,7 @@ export const ProfileService = {
   },
 
   deleteAccount: (memberId) =>
-    invokeAs(memberId, 'delete-account', {}).catch((error) => {
+    invokeAsMember(memberId, 'delete-account', {}).catch((error) => {
       // Gone already: the reply to an earlier try was lost.
       if (error.kind !== 'gone') throw error;
     }),

@@ -6,11 +6,11 @@ import { patchProfile, useProfile } from './profile';
 import { syncPush } from '../notices/alerts/push';
 import { currentMemberId, resumingAfterSignIn, useMember } from './session';
 import { showToast } from '../app/toast';
-import { createTurns } from '../app/oneAtATime';
+import { oneAtATime } from '../app/oneAtATime';
 
 // Flips on their way to the server lie over the profile, so a failed one flips back by leaving.
 const useFlips = create(() => ({ flips: [] }));
-const inTurn = createTurns();
+const inOrder = oneAtATime();
 
 /** Gives `isOn(name)`. Until the profile has loaded, each switch has its default: on. */
 export function useSwitches() {
@@ -35,7 +35,7 @@ export async function flipSwitch(name, on) {
   useFlips.setState(({ flips }) => ({ flips: [...flips, flip] }));
   if (name === 'pushEnabled' && on) syncPush({ ask: true });
   try {
-    await inTurn(async () => {
+    await inOrder(async () => {
       if (memberId !== currentMemberId()) return;
       await resumingAfterSignIn(memberId, () => ProfileService.saveSwitch(memberId, name, on));
       await patchProfile(memberId, (profile) => withFlip(profile, flip));

@@ -22,19 +22,19 @@ export function usePagedQuery(queryKey, loadPage) {
   const rows = query.data ?? NO_ROWS;
 
   // How far down the reader is, in coarse steps so that scrolling seldom renders.
-  const [reach, setReach] = useState(0);
+  const [rowsWanted, setRowsWanted] = useState(0);
   const noteLastSeen = useCallback(
-    (index) => setReach(Math.ceil((index + 1) / LOOKAHEAD) * LOOKAHEAD),
+    (index) => setRowsWanted(Math.ceil((index + 1) / LOOKAHEAD) * LOOKAHEAD),
     [],
   );
-  const needsMore = reach >= rows.length && hasNextPage && !isFetching && !query.isError;
+  const needsMore = rowsWanted >= rows.length && hasNextPage && !isFetching && !query.isError;
   useEffect(() => {
     if (needsMore) fetchNextPage({ cancelRefetch: false });
   }, [needsMore, rows, fetchNextPage]);
 
   return {
     rows,
-    reach,
+    rowsWanted,
     noteLastSeen,
     loaded: query.data !== undefined,
     failed: query.isError && !isFetching && !isFetchNextPageError,

@@ -1,6 +1,6 @@
 // One member's favorites and waiting changes. Its promises are listed in docs/offline.md.
 import { applyChanges } from '../../domain/favorites/favorites';
-import { createTurns } from '../app/oneAtATime';
+import { oneAtATime } from '../app/oneAtATime';
 
 const BATCH_SIZE = 500;
 const FIRST_RETRY_MS = 1000;
@@ -22,7 +22,7 @@ export async function openFavoriteQueue({ store, disk, server, onDropped, onDisk
   const { version: storedVersion, ...stored } = await disk.read();
   store.setState({ ...NO_FAVORITES, ...stored });
 
-  const onDisk = createTurns();
+  const onDisk = oneAtATime();
   const held = new Set();
   let version = storedVersion;
   let closed = false;

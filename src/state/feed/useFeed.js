@@ -22,7 +22,7 @@ export function useFeed() {
   });
 
   const { rows: fetched, loaded, hasMore } = list;
-  const wanted = loaded && online ? Math.max(list.reach, fetched.length) : Infinity;
+  const wanted = loaded && online ? Math.max(list.rowsWanted, fetched.length) : Infinity;
   const complete = loaded && online && (!hasMore || wanted === fetched.length);
 
   const fromCache = useMemo(() => {

@@ -2,16 +2,16 @@ import { useQuery } from '@tanstack/react-query';
 import { NoticeService } from '../../services/supabase/NoticeService';
 import { queryClient, reload } from '../app/queryClient';
 import { currentMemberId, resumingAfterSignIn, useMember } from '../account/session';
-import { createTurns } from '../app/oneAtATime';
+import { oneAtATime } from '../app/oneAtATime';
 import { usePagedQuery } from '../app/usePagedQuery';
 
 // Notices opened but not yet marked on the server. Each load sends these first,
 // so a reply never shows an opened notice as unread.
 const unsentReads = (memberId) => ['unsentReads', memberId];
-const inTurn = createTurns();
+const inOrder = oneAtATime();
 
 const sendReads = (memberId) =>
-  inTurn(async () => {
+  inOrder(async () => {
     const next = () => queryClient.getQueryData(unsentReads(memberId))?.[0];
     while (next()) {
       await NoticeService.markRead(memberId, next()).catch((error) => {

@@ -39,10 +39,10 @@ export function onSessionRefused(listener) {
 }
 
 /** Runs the query that `build(client)` gives, without waiting for auth. */
-export const askAsGuest = (build) =>
+export const callAsGuest = (build) =>
   withTimeLimit(async (signal) => run(build(await dataClient()), signal));
 
-export const askAs = (memberId, build, limitMs) =>
+export const callAsMember = (memberId, build, { limitMs } = {}) =>
   withTimeLimit(
     (signal) =>
       authorized(memberId, async (bearer) =>
@@ -51,7 +51,7 @@ export const askAs = (memberId, build, limitMs) =>
     limitMs,
   );
 
-export const invokeAs = (memberId, name, body) =>
+export const invokeAsMember = (memberId, name, body) =>
   withTimeLimit((signal) =>
     authorized(memberId, async (bearer) => {
       const { functions } = await dataClient();

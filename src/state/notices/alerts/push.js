@@ -7,11 +7,11 @@ import { markRead, reloadNotices } from '../notices';
 import { reload } from '../../app/queryClient';
 import { currentMemberId } from '../../account/session';
 import { showToast } from '../../app/toast';
-import { createTurns } from '../../app/oneAtATime';
+import { oneAtATime } from '../../app/oneAtATime';
 
 export const usePush = create(() => ({ permission: null, token: null, platform: null }));
 
-const inTurn = createTurns();
+const inOrder = oneAtATime();
 // Registering once a run also restores a token that the server has dropped.
 let registeredId = null;
 
@@ -33,7 +33,7 @@ async function reconcileToken() {
 }
 
 // A failure here is made good at the next start, foreground or reconnect.
-const reconcile = () => inTurn(reconcileToken).catch(() => {});
+const reconcile = () => inOrder(reconcileToken).catch(() => {});
 
 export async function syncPush({ ask = false } = {}) {
   // First, since the system can take long over a token and a former member's must go now.
