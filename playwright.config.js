@@ -1,5 +1,11 @@
 import { defineConfig } from '@playwright/test';
 
+const SCREENS = [
+  { width: 320, height: 640 },
+  { width: 390, height: 844 },
+  { width: 1280, height: 800 },
+];
+
 export default defineConfig({
   outputDir: '.cache/playwright',
   // The tests share one database, and each starts by emptying the feed.
@@ -17,6 +23,11 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testDir: 'tests/flows' },
-    { name: 'screenshots', testDir: 'tests/screenshots', use: { deviceScaleFactor: 2 } },
+    { name: 'tours', testDir: 'tests/tours' },
+    ...SCREENS.map((viewport) => ({
+      name: `screenshots-${viewport.width}`,
+      testDir: 'tests/tours',
+      use: { viewport, deviceScaleFactor: 2 },
+    })),
   ],
 });

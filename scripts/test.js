@@ -12,7 +12,7 @@ const jest = (projects, env, ...args) =>
 
 const withSupabase = (instance) => ({ FOOTHOLD_TEST_SUPABASE: JSON.stringify(instance) });
 
-async function playwright(project) {
+async function playwright(...projects) {
   const instance = await startSupabase('test');
   const fakePush = { EXPO_PUBLIC_FAKE_PUSH_URL: `http://127.0.0.1:${instance.pushPort}` };
   const env = {
@@ -24,7 +24,7 @@ async function playwright(project) {
     FOOTHOLD_UNSET_BUILD: await exportApp('unset'),
     CHROME_PATH: await ensureBrowser(),
   };
-  await runTool(['playwright', 'test', ...runnerArgs, '--project', project], { env });
+  await runTool(['playwright', 'test', ...runnerArgs, '--project', ...projects], { env });
 }
 
 const STAGES = {
@@ -40,8 +40,8 @@ const STAGES = {
     };
     await jest(['ios', 'android'], env, '--runInBand');
   },
-  flows: () => playwright('flows'),
-  screenshots: () => playwright('screenshots'),
+  flows: () => playwright('flows', 'tours'),
+  screenshots: () => playwright('screenshots-*'),
   queue: () => jest(['unit'], { QUEUE_SCHEDULES: '10000' }, 'favoriteQueueModel'),
   bundles: () => jest(['bundles']),
 };

@@ -59,7 +59,7 @@ export class AppPage {
     await this.openTab('Profile');
     await this.press('Sign in');
     await this.submitSignIn(member);
-    await expect(this.field('Display name')).toBeVisible();
+    await expect(this.button('Sign out')).toBeVisible();
     await this.openTab(tab);
   }
 

@@ -1,0 +1,73 @@
+import { createMember, insertItems } from '../support/backend.js';
+import { expect } from '../support/flowTest.js';
+import { inDays } from '../support/records.js';
+import { insertSamples } from '../support/samples.js';
+import { takeTours } from '../support/tours.js';
+
+const LONG_TEXT = [
+  {
+    title:
+      'International Interdisciplinary Summer Research Fellowship in Computational Neuroscience and Biomedical Engineering for Undergraduates',
+    organizer:
+      'The Joint Committee of Northern Universities for the Advancement of Early-Career Research',
+    category: 'scholarship',
+    deadline: inDays(12),
+    startDate: inDays(340),
+    endDate: inDays(420),
+    links: [
+      {
+        label: 'Application form and eligibility rules',
+        url: 'https://applications.fellowships.northern-universities.example.org/a',
+      },
+    ],
+  },
+  {
+    title: '全国大学生数学建模竞赛暨人工智能优秀大学生夏令营',
+    category: 'olympiad',
+    deadline: inDays(13),
+  },
+  { title: 'دورة مجانية في أساسيات البرمجة وعلوم الحاسوب (2027)', deadline: inDays(20) },
+];
+
+const loading = (app) => expect(app.page.getByRole('progressbar').first()).toBeVisible();
+
+takeTours({
+  async 'feed states'({ app }, visit) {
+    await app.open();
+    await app.sees('No opportunities yet');
+    await visit('feed-empty');
+    await app.hangCalls();
+    await app.reload();
+    await loading(app);
+    await visit('feed-loading');
+    await app.breakCalls();
+    await app.reload();
+    await app.sees('Retry');
+    await visit('feed-error');
+  },
+
+  async feed({ app }, visit) {
+    const items = await insertSamples();
+    await app.open();
+    await app.sees(items[1].title);
+    await visit('feed');
+    await app.search('quidditch');
+    await app.sees('Nothing matches');
+    await visit('feed-no-match');
+    await app.search('');
+    await app.signIn(await createMember());
+    await app.goOffline();
+    await app.saveHeart(items[0].title).click();
+    await visit('feed-offline');
+  },
+
+  async 'long text'({ app }, visit) {
+    await insertItems(LONG_TEXT);
+    await app.open();
+    await app.sees(LONG_TEXT[0].title);
+    await visit('feed-long-text');
+    await app.openCard(LONG_TEXT[0].title);
+    await app.sees('About');
+    await visit('detail-long-text');
+  },
+});
