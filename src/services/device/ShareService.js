@@ -8,12 +8,17 @@ export const ShareService = {
 
   shareText: (message) => Share.share({ message }),
 
+  /** The name carries its extension, from which iOS learns the type. */
+  async shareFile(name, mimeType, content) {
+    const file = new File(Paths.cache, name);
+    file.create({ overwrite: true });
+    file.write(content);
+    await shareAsync(file.uri, { mimeType });
+  },
+
   async shareCalendar(name, buildContent) {
     // The calendar library needs a global crypto, which Hermes lacks.
     globalThis.crypto ??= { getRandomValues, randomUUID };
-    const file = new File(Paths.cache, `${name}.ics`);
-    file.create({ overwrite: true });
-    file.write(buildContent());
-    await shareAsync(file.uri, { mimeType: 'text/calendar', UTI: 'com.apple.ical.ics' });
+    await ShareService.shareFile(`${name}.ics`, 'text/calendar', buildContent());
   },
 };

@@ -3,9 +3,12 @@ export const ShareService = {
 
   shareText: async (message) => navigator.clipboard.writeText(message),
 
-  async shareCalendar(name, buildContent) {
-    const href = URL.createObjectURL(new Blob([buildContent()], { type: 'text/calendar' }));
-    Object.assign(document.createElement('a'), { href, download: `${name}.ics` }).click();
+  async shareFile(name, mimeType, content) {
+    const href = URL.createObjectURL(new Blob([content], { type: mimeType }));
+    Object.assign(document.createElement('a'), { href, download: name }).click();
     URL.revokeObjectURL(href);
   },
+
+  shareCalendar: async (name, buildContent) =>
+    ShareService.shareFile(`${name}.ics`, 'text/calendar', buildContent()),
 };
