@@ -5,18 +5,34 @@ import { formatISO } from 'date-fns/formatISO';
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 
-const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
+const MONTHS = [
+  'January',
+  'February',
+  'March',
+  'April',
+  'May',
+  'June',
+  'July',
+  'August',
+  'September',
+  'October',
+  'November',
+  'December',
+];
 
 export const toDay = (date) => formatISO(date, { representation: 'date' });
 export const localMidnight = (day) => parseISO(day);
 export const localToday = () => toDay(new Date());
 export const shiftDay = (day, days) => toDay(addDays(parseISO(day), days));
 export const daysBetween = (from, to) => differenceInCalendarDays(parseISO(to), parseISO(from));
+export const daysSinceMonday = (day) => (parseISO(day).getDay() + 6) % 7;
 export const isDay = (text) => /^[12]\d{3}-\d{2}-\d{2}$/.test(text) && isValid(parseISO(text));
 
-const yearOf = (day) => day.slice(0, 4);
+export const yearOf = (day) => day.slice(0, 4);
 export const dateOf = (day) => Number(day.slice(8));
-export const monthOf = (day) => MONTHS[day.slice(5, 7) - 1];
+export const fullMonthOf = (day) => MONTHS[day.slice(5, 7) - 1];
+export const monthOf = (day) => fullMonthOf(day).slice(0, 3);
+export const inSameMonth = (a, b) => a.slice(0, 7) === b.slice(0, 7);
 const dateAndMonth = (day) => `${dateOf(day)} ${monthOf(day)}`;
 
 export const formatFullDay = (day) => `${dateAndMonth(day)} ${yearOf(day)}`;
@@ -28,6 +44,6 @@ export const formatDay = (day, today) =>
 export function formatDayRange(start, end, today) {
   if (start === end) return formatDay(start, today);
   if (yearOf(start) !== yearOf(end)) return `${formatFullDay(start)} – ${formatFullDay(end)}`;
-  if (start.slice(0, 7) === end.slice(0, 7)) return `${dateOf(start)}–${formatDay(end, today)}`;
+  if (inSameMonth(start, end)) return `${dateOf(start)}–${formatDay(end, today)}`;
   return `${dateAndMonth(start)} – ${formatDay(end, today)}`;
 }

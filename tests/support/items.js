@@ -9,6 +9,7 @@ export const anItem = (overrides) => ({
   startDate: null,
   endDate: null,
   deadline: null,
+  rolling: false,
   status: 'published',
   publishedAt: '2027-01-01T10:00:00+00:00',
   updatedAt: '2027-01-01T10:00:00+00:00',

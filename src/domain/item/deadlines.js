@@ -1,8 +1,22 @@
-import { daysBetween, formatDay, formatDayRange } from '../dates.js';
+import {
+  daysBetween,
+  daysSinceMonday,
+  formatDay,
+  formatDayRange,
+  fullMonthOf,
+  inSameMonth,
+  yearOf,
+} from '../dates.js';
 import { plural } from '../text.js';
 
 const BADGE_DAYS = 14;
 const URGENT_DAYS = 3;
+
+function urgencyOf(days) {
+  if (days <= 1) return 'now';
+  if (days <= 7) return 'week';
+  return days <= BADGE_DAYS ? 'fortnight' : null;
+}
 
 /** How long an item still takes applications; null without a deadline, after it, or archived. */
 export function countdown({ deadline, status }, today) {
@@ -11,6 +25,7 @@ export function countdown({ deadline, status }, today) {
   return {
     days,
     label: days === 0 ? 'closes today' : `closes in ${plural(days, 'day')}`,
+    urgency: urgencyOf(days),
     soon: days <= BADGE_DAYS,
     urgent: days <= URGENT_DAYS,
   };
@@ -22,8 +37,24 @@ export function closedOn({ deadline, endDate }, today) {
   return lastDay && lastDay < today ? lastDay : null;
 }
 
-export function needsArchiving({ status, deadline, endDate, startDate }, today) {
-  return status === 'published' && (deadline ?? endDate ?? startDate) < today;
+export const isOver = (item, today) => closedOn(item, today) !== null;
+
+export const needsArchiving = (item, today) => item.status === 'published' && isOver(item, today);
+
+/** The day in an item's date block; null for a rolling item, and for a draft without dates. */
+export const leadingDay = ({ deadline, rolling, startDate, endDate }) =>
+  rolling ? null : (deadline ?? startDate ?? endDate);
+
+/** The heading over a day that is today or later. Weeks begin on Monday. */
+export function timeHeading(day, today) {
+  if (!day) return 'No deadline';
+  const days = daysBetween(today, day);
+  if (days === 0) return 'Today';
+  const weeks = Math.floor((daysSinceMonday(today) + days) / 7);
+  if (weeks === 0) return 'This week';
+  if (weeks === 1) return 'Next week';
+  if (inSameMonth(day, today)) return `Later in ${fullMonthOf(day)}`;
+  return yearOf(day) === yearOf(today) ? fullMonthOf(day) : `${fullMonthOf(day)} ${yearOf(day)}`;
 }
 
 export function describeDeadline({ deadline, status }, today) {

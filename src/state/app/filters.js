@@ -32,6 +32,12 @@ function createFilters(firstChip) {
 export const useFeedFilters = createFilters(null);
 export const useEditorFilters = createFilters('draft');
 
+/** Narrows the feed to one organizer's open items. The caller then goes to the Feed tab. */
+export function showOrganizer(organizer) {
+  useFeedFilters.getState().clear();
+  useFeedFilters.setState({ organizer });
+}
+
 /** What the feed is asked for. */
 export function useFeedCriteria() {
   const today = useToday();
