@@ -1,5 +1,6 @@
 import { CATEGORIES } from '../categories.js';
 import { isDay } from '../dates.js';
+import { htmlToText } from './htmlText.js';
 import { cleanUrl, urlError } from './links.js';
 import { cleanLine, cleanParagraphs, lengthError, onlyErrors } from '../text.js';
 
@@ -11,22 +12,27 @@ export const ITEM_LIMITS = {
   linkLabel: { min: 1, max: 40 },
 };
 
-/** An item's content as it is stored: trimmed, with null for what was left out. */
+const plainLine = (text) => cleanLine(htmlToText(text));
+
+/** An item's content as it is stored: plain text, trimmed, with null for what was left out. */
 export function cleanItem(raw) {
   return {
-    title: cleanLine(raw.title),
+    title: plainLine(raw.title),
     category: cleanLine(raw.category).toLowerCase() || null,
-    description: cleanParagraphs(raw.description),
-    organizer: cleanLine(raw.organizer) || null,
+    description: cleanParagraphs(htmlToText(raw.description, { keepAddresses: true })),
+    organizer: plainLine(raw.organizer) || null,
     startDate: cleanLine(raw.startDate) || null,
     endDate: cleanLine(raw.endDate) || null,
     deadline: cleanLine(raw.deadline) || null,
+    rolling: raw.rolling === true,
     links: (raw.links ?? []).map((link) => ({
-      label: cleanLine(link.label),
+      label: plainLine(link.label),
       url: cleanUrl(link.url),
     })),
   };
 }
+
+export const isUndated = (item) => !item.deadline && !item.startDate && !item.rolling;
 
 const dayError = (day) => day && !isDay(day) && 'Enter a real date';
 
@@ -42,7 +48,6 @@ const linkErrors = (link, index) => [
 
 /** Messages by field path for a cleaned item; empty when it is valid. */
 export function validateItem(item, { publishing = false } = {}) {
-  const undated = !item.deadline && !item.startDate;
   return onlyErrors({
     title: lengthError(item.title, ITEM_LIMITS.title, 'Enter a title'),
     category: !CATEGORIES.includes(item.category) && 'Choose a category',
@@ -54,7 +59,8 @@ export function validateItem(item, { publishing = false } = {}) {
     endDate: endDateError(item),
     deadline:
       dayError(item.deadline) ||
-      (publishing && undated && 'Add a deadline or a start date to publish'),
+      (item.rolling && item.deadline && 'A rolling item has no deadline') ||
+      (publishing && isUndated(item) && 'Add a deadline or a start date to publish'),
     links: item.links.length > MAX_LINKS && `Use at most ${MAX_LINKS} links`,
     ...Object.fromEntries(item.links.flatMap(linkErrors)),
   });
