@@ -1,82 +1,85 @@
-import { retireAuthClient, withAuth } from './connection/authConnection';
+// The session that the device keeps. SignInService gets a new one.
+import { isText, shaped } from '../../domain/shapes';
 import { DiskService } from '../device/DiskService';
+import { connectAuth } from './connection/authConnection';
 import { ServiceError } from './connection/errors';
+import { retryingFetch } from './connection/retryingFetch';
+import { callServer } from './connection/serverCall';
 
 const SIGN_OUT_LIMIT_MS = 2000;
-const TAKEN = 'This address already has an account. Sign in instead.';
 
-const MESSAGES = {
-  invalid_credentials: 'Wrong email or password.',
-  user_already_exists: TAKEN,
-  email_exists: TAKEN,
-  email_address_invalid: 'This address can’t receive mail. Check it for typos.',
-  validation_failed: 'This address can’t be used. Check it for typos.',
-  otp_expired: 'That code is wrong or has expired. Check it, or ask for a new one.',
-  weak_password: 'That password is too easy to guess. Choose a longer or less common one.',
-  signup_disabled: 'New accounts are closed for now.',
-  user_banned: 'This account is suspended.',
-};
+// The codes with which Auth refuses a refresh token. Nothing else ends a session.
+const REFUSALS = [
+  'refresh_token_not_found',
+  'refresh_token_already_used',
+  'session_not_found',
+  'session_expired',
+  'user_not_found',
+  'user_banned',
+  'validation_failed',
+  'invalid_grant',
+];
 
-function toServiceError({ code, status }) {
-  if (code === 'email_not_confirmed') {
-    return new ServiceError('unconfirmed', 'Confirm your address first.');
+export const isSession = shaped({
+  access_token: isText,
+  refresh_token: isText,
+  expires_in: Number.isFinite,
+  user: shaped({ id: isText }),
+});
+
+// Where the code is depends on the version of Auth's API.
+const isRefusal = (reply) =>
+  [reply?.code, reply?.error_code, reply?.error].some((code) => REFUSALS.includes(code));
+
+let connection = null;
+
+function withSession(call, signal) {
+  if (!connection || connection.isRetired()) {
+    connection = connectAuth({
+      storage: DiskService.sessionStorage,
+      send: retryingFetch,
+      isVerdict: ({ ok, status }, reply) =>
+        ok ? status === 204 || isSession(reply) : isRefusal(reply),
+    });
   }
-  if (status === 429)
-    return new ServiceError('busy', 'Too many tries. Wait a minute and try again.');
-  if (MESSAGES[code]) return new ServiceError('invalid', MESSAGES[code]);
-  return new ServiceError(status ? 'server' : 'offline');
+  return connection.run(call, signal);
 }
 
-async function ask(call) {
-  const { data, error } = await withAuth(call);
-  // Resetting a password to what it already is has the wanted result.
-  if (error && error.code !== 'same_password') throw toServiceError(error);
-  return data;
+function throwAsStorageFailure(error) {
+  if (error instanceof ServiceError) throw error;
+  connection?.retire();
+  throw new ServiceError('storage');
 }
-
-const toMember = ({ user }) => ({ id: user.id, email: user.email });
 
 export const AuthService = {
-  signIn: (email, password) =>
-    ask((auth) => auth.signInWithPassword({ email, password })).then(toMember),
-
-  /** The new member, or null when the address must be confirmed first. */
-  async signUp(email, password) {
-    const data = await ask((auth) => auth.signUp({ email, password }));
-    if (data.session) return toMember(data);
-    // With confirmation on, a known address "succeeds" with no identities and gets no mail.
-    if (data.user?.identities?.length === 0) throw new ServiceError('invalid', TAKEN);
-    return null;
+  /** That member's token, never anyone else's. */
+  async accessToken(memberId, { renew, signal }) {
+    const { data, error } = await withSession(
+      (auth) => (renew ? auth.refreshSession() : auth.getSession()),
+      signal,
+    ).catch(throwAsStorageFailure);
+    // Another browser tab renewed the session meanwhile, and its token is as good.
+    if (error?.name === 'AuthRefreshDiscardedError') {
+      return AuthService.accessToken(memberId, { signal });
+    }
+    if (data.session?.user.id !== memberId) throw new ServiceError('expired');
+    return data.session.access_token;
   },
 
-  /** `purpose` is 'email' (one-time sign-in), 'signup' or 'recovery'. */
-  sendCode: (purpose, email) =>
-    ask((auth) => {
-      if (purpose === 'recovery') return auth.resetPasswordForEmail(email);
-      if (purpose === 'signup') return auth.resend({ type: 'signup', email });
-      return auth.signInWithOtp({ email });
-    }),
-
-  verifyCode: (purpose, email, token) =>
-    ask((auth) => auth.verifyOtp({ type: purpose, email, token })).then(toMember),
-
-  setPassword: (password) => ask((auth) => auth.updateUser({ password })),
-
-  /** That member's token, never anyone else's. Only the server's own "no" counts as expired. */
-  async accessToken(memberId, { renew }) {
-    const { data, error } = await withAuth((auth) =>
-      renew ? auth.refreshSession() : auth.getSession(),
-    );
-    if (data.session?.user.id === memberId) return data.session.access_token;
-    if (!error || [400, 401, 403, 404].includes(error.status)) throw new ServiceError('expired');
-    retireAuthClient();
-    throw new ServiceError('server');
+  /** Replaces the device's session with `stored`, which is one as the SDK stores it. */
+  async keepSession(stored) {
+    const { storage, storageKey } = DiskService.sessionStorage;
+    connection?.retire();
+    await storage.setItem(storageKey, stored).catch(throwAsStorageFailure);
   },
 
   /** Tells the server when it can be reached, and forgets the session either way. */
   async signOut() {
-    await withAuth((auth) => auth.signOut({ scope: 'local' }), SIGN_OUT_LIMIT_MS).catch(() => {});
-    retireAuthClient();
-    await DiskService.forgetSession();
+    await callServer(
+      (signal) => withSession((auth) => auth.signOut({ scope: 'local' }), signal),
+      SIGN_OUT_LIMIT_MS,
+    ).catch(() => {});
+    connection?.retire();
+    await DiskService.forgetSession().catch(throwAsStorageFailure);
   },
 };

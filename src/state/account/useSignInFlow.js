@@ -1,6 +1,6 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { checkAccountFields } from '../../domain/account/accountRules';
-import { AuthService } from '../../services/supabase/AuthService';
+import { SignInService } from '../../services/supabase/SignInService';
 import { enterAccount } from './account';
 import { useSession } from './session';
 import { showToast } from '../app/toast';
@@ -22,6 +22,7 @@ const STEPS = {
 export function useSignInFlow(onSignedIn) {
   const [step, setStep] = useState('password');
   const [reason] = useState(() => useSession.getState().prompt?.reason);
+  const [attempt] = useState(SignInService.begin);
   const [mail, setMail] = useState(null);
   const [error, setError] = useState(null);
   const [running, run] = useAction(setError);
@@ -38,9 +39,6 @@ export function useSignInFlow(onSignedIn) {
     },
   });
 
-  // A reset left half-way would leave its session on the device.
-  useEffect(() => () => void (recovered.current && AuthService.signOut()), []);
-
   function goTo(next) {
     setError(null);
     setStep(next);
@@ -54,29 +52,29 @@ export function useSignInFlow(onSignedIn) {
   }
 
   async function mailCode(next, email) {
-    await AuthService.sendCode(STEPS[next].purpose, email);
+    await attempt.sendCode(STEPS[next].purpose, email);
     awaitCode(next, email);
   }
 
-  const verify = ({ code }) => AuthService.verifyCode(purpose, mail.email, code);
+  const verify = ({ code }) => attempt.verifyCode(purpose, mail.email, code);
 
   // Each gives the member when it ends the flow.
   const submitters = {
     password: ({ email, password }) =>
-      AuthService.signIn(email, password).catch((failure) => {
+      attempt.signIn(email, password).catch((failure) => {
         if (failure.kind !== 'unconfirmed') throw failure;
         // If another mail may not go out yet, the earlier code still holds.
         return mailCode('confirm', email).catch(() => awaitCode('confirm', email));
       }),
     signUp: async ({ email, newPassword }) =>
-      (await AuthService.signUp(email, newPassword)) ?? awaitCode('confirm', email),
+      (await attempt.signUp(email, newPassword)) ?? awaitCode('confirm', email),
     askCode: ({ email }) => mailCode('enterCode', email),
     askReset: ({ email }) => mailCode('reset', email),
     enterCode: verify,
     confirm: verify,
     async reset(values) {
       recovered.current ??= await verify(values);
-      await AuthService.setPassword(values.newPassword);
+      await attempt.setPassword(values.newPassword);
       return recovered.current;
     },
   };
@@ -86,6 +84,7 @@ export function useSignInFlow(onSignedIn) {
     const member = await submitters[step](values);
     if (!member) return;
     recovered.current = null;
+    await attempt.keep();
     await enterAccount(member);
     onSignedIn();
   }

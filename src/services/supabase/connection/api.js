@@ -1,65 +1,72 @@
 import { AuthService } from '../AuthService';
-import { errorForStatus, ServiceError } from './errors';
+import { ServiceError } from './errors';
+import { dataApiError, functionError } from './failedReplies';
 import { retryingFetch } from './retryingFetch';
-import { openClient } from './supabaseClient';
-import { withTimeLimit } from './timeLimit';
+import { callServer } from './serverCall';
+import { sessionlessClient } from './supabaseClient';
 
-let client = null;
+const dataClient = sessionlessClient(retryingFetch);
 let handleRefusedSession = () => {};
 
-// This client knows no session. A member's call names its token, so it can never slip out as a guest's.
-async function dataClient() {
-  client ??= await openClient({ accessToken: async () => null, global: { fetch: retryingFetch } });
-  return client;
-}
-
-async function run(query, signal) {
-  const { data, error, status } = await query.retry(false).abortSignal(signal);
-  if (error) throw errorForStatus(status);
+// A reply of another shape is not our server's, but a portal's or a proxy's.
+function checked(data, expect = () => true) {
+  if (!expect(data)) throw new ServiceError('offline');
   return data;
 }
 
-async function authorized(memberId, send) {
-  const attempt = async (renew) =>
-    send(`Bearer ${await AuthService.accessToken(memberId, { renew })}`);
+async function runQuery(query, signal, expect) {
+  const { data, error, status } = await query.retry(false).abortSignal(signal);
+  if (error || status >= 300) throw dataApiError(status, error);
+  return checked(data, expect);
+}
+
+async function runFunction(name, options, expect) {
+  const { data, error, response } = await (await dataClient()).functions.invoke(name, options);
+  if (error) throw functionError(response?.status, await response?.json().catch(() => null));
+  return checked(data, expect);
+}
+
+async function bearerOf(memberId, options) {
   try {
-    // A token can look fine here and be dead there: a wrong clock, a deleted account.
-    return await attempt(false).catch((error) => {
-      if (error.kind === 'expired' || error.kind === 'refused') return attempt(true);
-      throw error;
-    });
+    return `Bearer ${await AuthService.accessToken(memberId, options)}`;
   } catch (error) {
     if (error.kind === 'expired') handleRefusedSession(memberId);
     throw error;
   }
 }
 
+const callWithToken = (memberId, limitMs, send) =>
+  callServer(async (signal) => {
+    const bearer = await bearerOf(memberId, { signal });
+    try {
+      return await send(bearer, signal);
+    } catch (error) {
+      if (error.kind !== 'expired' && error.kind !== 'refused') throw error;
+    }
+    // A token can look fine here and be dead there: a wrong clock, a deleted account.
+    return send(await bearerOf(memberId, { signal, renew: true }), signal).catch((error) => {
+      // Auth has just vouched for the session, so the fault is in the service that doubts it.
+      throw error.kind === 'expired' ? new ServiceError('server') : error;
+    });
+  }, limitMs);
+
 export function onSessionRefused(listener) {
   handleRefusedSession = listener;
 }
 
-/** Runs the query that `build(client)` gives, without waiting for auth. */
-export const callAsGuest = (build) =>
-  withTimeLimit(async (signal) => run(build(await dataClient()), signal));
+/**
+ * Runs the query that `build(client)` gives, without waiting for auth.
+ * Here and below, `expect(data)` says whether the reply has the right shape.
+ */
+export const callAsGuest = (build, { expect, limitMs } = {}) =>
+  callServer(async (signal) => runQuery(build(await dataClient()), signal, expect), limitMs);
 
-export const callAsMember = (memberId, build, { limitMs } = {}) =>
-  withTimeLimit(
-    (signal) =>
-      authorized(memberId, async (bearer) =>
-        run(build(await dataClient()).setHeader('Authorization', bearer), signal),
-      ),
-    limitMs,
+export const callAsMember = (memberId, build, { expect, limitMs } = {}) =>
+  callWithToken(memberId, limitMs, async (bearer, signal) =>
+    runQuery(build(await dataClient()).setHeader('Authorization', bearer), signal, expect),
   );
 
-export const invokeAsMember = (memberId, name, body) =>
-  withTimeLimit((signal) =>
-    authorized(memberId, async (bearer) => {
-      const { functions } = await dataClient();
-      const headers = { Authorization: bearer };
-      const { data, error, response } = await functions.invoke(name, { body, headers, signal });
-      if (!error) return data;
-      const reply = response?.status < 500 ? await response.json().catch(() => null) : null;
-      if (reply?.code === 'user_not_found') throw new ServiceError('gone', reply.error);
-      throw errorForStatus(response?.status ?? 0, reply?.error);
-    }),
+export const invokeAsMember = (memberId, name, body, { expect, limitMs } = {}) =>
+  callWithToken(memberId, limitMs, (bearer, signal) =>
+    runFunction(name, { body, headers: { Authorization: bearer }, signal }, expect),
   );

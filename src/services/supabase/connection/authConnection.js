@@ -1,58 +1,55 @@
-import { DiskService } from '../../device/DiskService';
+// The SDK ends a session on almost any failed refresh, or else retries it for 25 s and rests for a
+// minute. So it is shown only Auth's own verdicts. Any other outcome retires the client, and the
+// next call opens a fresh one over the same storage.
 import { ServiceError } from './errors';
-import { retryingFetch } from './retryingFetch';
+import { gatewayError } from './failedReplies';
 import { openClient } from './supabaseClient';
-import { withTimeLimit } from './timeLimit';
-
-// After one failed refresh the SDK retries for 25 s, then refuses to try for a minute.
-// So a client is retired at its first network failure, and the next call opens a fresh
-// one over the same stored session.
-let current = null;
 
 const NEVER = () => new Promise(() => {});
 
-// The SDK would take a rate-limited refresh for a refused session and sign the member out.
-const isOutage = (url, { status }) =>
-  status >= 500 || (status === 429 && url.includes('grant_type=refresh_token'));
-
-function connect() {
+/**
+ * Opens an auth client over `storage`, whose requests go through `send`.
+ * `isVerdict(response, reply)` says whether the SDK may act on a reply.
+ */
+export function connectAuth({ storage, send, isVerdict }) {
   const life = new AbortController();
-  const connection = {};
-  connection.failure = new Promise((resolve) => {
-    connection.retire = (kind) => {
-      if (current === connection) current = null;
-      resolve(new ServiceError(kind));
-      life.abort();
-    };
+  let fail;
+  const failure = new Promise((resolve) => {
+    fail = resolve;
   });
 
-  async function fetchOrRetire(url, init) {
-    // Asking for a token can be repeated; signing up, and sending or spending a code, cannot.
-    const send = url.includes('/token?') ? retryingFetch : fetch;
+  async function fetchVerdict(url, init) {
     const response = await send(url, { ...init, signal: life.signal }).catch(() => null);
-    if (response && !isOutage(url, response)) return response;
-    connection.retire(response ? 'server' : 'offline');
-    // Left unanswered, the retired client stops here and cannot touch a later session.
-    return NEVER();
+    const reply = await response
+      ?.clone()
+      .json()
+      .catch(() => null);
+    if (!response || !isVerdict(response, reply)) retire(gatewayError(response?.status, reply));
+    // Left unanswered, a retired client stops here and cannot touch a later session.
+    return life.signal.aborted ? NEVER() : response;
   }
 
-  connection.client = openClient({
-    auth: { ...DiskService.sessionStorage, autoRefreshToken: false, detectSessionInUrl: false },
-    global: { fetch: fetchOrRetire },
-  });
-  connection.client.catch(() => connection.retire('offline'));
-  return connection;
-}
+  const opening = openClient({
+    auth: { ...storage, autoRefreshToken: false, detectSessionInUrl: false },
+    global: { fetch: fetchVerdict },
+  }).then(({ auth }) => auth);
 
-/** Runs `call(auth)` on the SDK's auth client. */
-export const withAuth = (call, limitMs) =>
-  withTimeLimit(async (signal) => {
-    current ??= connect();
-    const { client, failure, retire } = current;
-    signal.addEventListener('abort', () => retire('offline'));
-    const outcome = await Promise.race([client.then(({ auth }) => call(auth)), failure]);
+  function retire(error = new ServiceError('offline')) {
+    if (life.signal.aborted) return;
+    fail(error);
+    life.abort();
+    // Its listeners are added while it initializes, so they can be removed only after that.
+    opening.then((auth) => auth.initialize().then(() => auth.dispose())).catch(() => {});
+  }
+  opening.catch(retire);
+
+  /** Gives what `call(auth)` gives, unless the client is retired or `signal` aborts first. */
+  async function run(call, signal) {
+    signal.addEventListener('abort', () => retire());
+    const outcome = await Promise.race([opening.then(call), failure]);
     if (outcome instanceof ServiceError) throw outcome;
     return outcome;
-  }, limitMs);
+  }
 
-export const retireAuthClient = () => current?.retire('offline');
+  return { run, retire, isRetired: () => life.signal.aborted };
+}

@@ -5,6 +5,7 @@ const MESSAGES = {
   refused: 'Your account isn’t allowed to do that.',
   gone: 'This opportunity is no longer available.',
   invalid: 'Something you entered wasn’t accepted. Check it and try again.',
+  storage: 'Couldn’t save to this device. Free some space and try again.',
 };
 
 /** Every failure that leaves a service: a kind for the code, and plain words for the screen. */
@@ -16,14 +17,12 @@ export class ServiceError extends Error {
   }
 }
 
-const KIND_BY_STATUS = {
-  0: 'offline',
-  400: 'invalid',
-  401: 'expired',
-  403: 'refused',
-  409: 'invalid',
-  422: 'invalid',
-};
-
-export const errorForStatus = (status, message) =>
-  new ServiceError(KIND_BY_STATUS[status] ?? 'server', message);
+/** Of the kind `server`, since nothing that the member sent was wrong and it must not be dropped. */
+export class WrongKeyError extends ServiceError {
+  constructor() {
+    super(
+      'server',
+      'The server refused this app’s key. Update the app, or check EXPO_PUBLIC_SUPABASE_PUBLISHABLE_KEY if you built it.',
+    );
+  }
+}

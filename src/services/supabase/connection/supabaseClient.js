@@ -9,3 +9,25 @@ export async function openClient(options) {
   });
   return createClient(AppService.reachableUrl(settings.url), settings.key, options);
 }
+
+// The SDK would read a portal's empty 200 or 404 as a success with no data.
+function requireJson(response) {
+  const isJson = response.headers.get('content-type')?.includes('json');
+  if ([200, 404].includes(response.status) && !isJson) throw new ServiceError('offline');
+  return response;
+}
+
+/**
+ * Gives a function that opens one client, which sends through `send`. The client knows no session:
+ * a member's call names its token, so it can never slip out as a guest's.
+ */
+export function sessionlessClient(send) {
+  let client;
+  return async () => {
+    client ??= await openClient({
+      accessToken: async () => null,
+      global: { fetch: (url, init) => send(url, init).then(requireJson) },
+    });
+    return client;
+  };
+}

@@ -1,0 +1,90 @@
+import { isText, shaped } from '../../domain/shapes';
+import { AuthService, isSession } from './AuthService';
+import { connectAuth } from './connection/authConnection';
+import { retryingFetch } from './connection/retryingFetch';
+import { callServer } from './connection/serverCall';
+import { signInError } from './signInErrors';
+
+const STORAGE_KEY = 'foothold-sign-in';
+
+const isUser = shaped({ id: isText, aud: isText });
+const isMailReceipt = (reply) =>
+  shaped({})(reply) && Object.keys(reply).every((name) => name === 'message_id');
+// Auth's errors have one form or the other, by the version of its API.
+const isAuthError = (reply) =>
+  shaped({ error_code: isText, msg: isText })(reply) ||
+  shaped({ code: isText, message: isText })(reply);
+
+const toMember = ({ user }) => ({ id: user.id, email: user.email });
+
+/**
+ * One visit to Sign in. The session that it wins stays in memory until `keep()`, so a visit that is
+ * closed or killed half-way leaves the device as it was.
+ */
+function begin() {
+  const memory = new Map();
+  const storage = {
+    storageKey: STORAGE_KEY,
+    storage: {
+      getItem: (key) => memory.get(key) ?? null,
+      setItem: (key, value) => void memory.set(key, value),
+      removeItem: (key) => void memory.delete(key),
+    },
+  };
+
+  // Signing up, and sending or spending a code, must not be repeated when the connection breaks.
+  async function ask(call, { expect, mails, send = fetch }) {
+    const { data, error } = await callServer((signal) => {
+      const isVerdict = ({ ok }, reply) => (ok ? expect(reply) : isAuthError(reply));
+      const connection = connectAuth({ storage, send, isVerdict });
+      return connection.run(call, signal).finally(connection.retire);
+    });
+    // Setting a password to what it already is has the wanted result.
+    if (error && error.code !== 'same_password') throw signInError(error, { mails });
+    return data;
+  }
+
+  return {
+    signIn: (email, password) =>
+      ask((auth) => auth.signInWithPassword({ email, password }), {
+        expect: isSession,
+        send: retryingFetch,
+      }).then(toMember),
+
+    /** The new member, or null when the address must be confirmed first. */
+    async signUp(email, password) {
+      const data = await ask((auth) => auth.signUp({ email, password }), {
+        expect: (reply) => isSession(reply) || isUser(reply),
+        mails: true,
+      });
+      if (data.session) return toMember(data);
+      // With confirmation on, a known address "succeeds" with no identities and gets no mail.
+      if (data.user.identities?.length === 0) throw signInError({ code: 'email_exists' });
+      return null;
+    },
+
+    /** `purpose` is 'email' (one-time sign-in), 'signup' or 'recovery'. */
+    sendCode: (purpose, email) =>
+      ask(
+        (auth) => {
+          if (purpose === 'recovery') return auth.resetPasswordForEmail(email);
+          if (purpose === 'signup') return auth.resend({ type: 'signup', email });
+          return auth.signInWithOtp({ email });
+        },
+        { expect: isMailReceipt, mails: true },
+      ),
+
+    verifyCode: (purpose, email, token) =>
+      ask((auth) => auth.verifyOtp({ type: purpose, email, token }), { expect: isSession }).then(
+        toMember,
+      ),
+
+    setPassword: (password) =>
+      ask((auth) => auth.updateUser({ password }), { expect: isUser, send: retryingFetch }),
+
+    /** Makes the session that was won the device's own. */
+    keep: () => AuthService.keepSession(memory.get(STORAGE_KEY)),
+  };
+}
+
+export const SignInService = { begin };
