@@ -23,6 +23,8 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testDir: 'tests/flows' },
+    // The main flows once more, at 4× CPU throttle.
+    { name: 'slow', testDir: 'tests/flows', grep: /@slow/ },
     { name: 'tours', testDir: 'tests/tours' },
     ...SCREENS.map((viewport) => ({
       name: `screenshots-${viewport.width}`,

@@ -4,10 +4,19 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import Ionicons from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
 import { useFonts } from 'expo-font';
 import { Platform } from 'react-native';
+import { fonts } from '../config/theme';
 
-const FONTS = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, Ionicons };
+const FONTS = {
+  [fonts.regular]: Inter_400Regular,
+  [fonts.semibold]: Inter_600SemiBold,
+  [fonts.bold]: Inter_700Bold,
+  Ionicons,
+};
 
-/** Whether text can be drawn. A browser redraws text when its font arrives; a phone does not. */
+/**
+ * Whether text can be drawn. A phone build has the fonts built in, and a browser redraws text when
+ * they arrive, so only Expo Go waits for them.
+ */
 export function useAppFonts() {
   const [loaded, error] = useFonts(FONTS);
   return Platform.OS === 'web' || loaded || Boolean(error);

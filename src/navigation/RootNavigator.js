@@ -35,16 +35,12 @@ function useNavigationTheme() {
   );
 }
 
-/** What happens around the screens: device events, pushes, Sign in, toasts and questions. */
-function Surroundings({ itemToOpen }) {
+function EventsAndOverlays() {
   const navigation = useNavigation();
   const openItem = useOpenItem();
   const prompt = useSession((state) => state.prompt);
   useEffect(() => watchDevice(), []);
   useEffect(() => watchPush(openItem), [openItem]);
-  useEffect(() => {
-    if (itemToOpen) openItem(itemToOpen);
-  }, [itemToOpen, openItem]);
   useEffect(() => {
     if (prompt) navigation.navigate('SignIn');
   }, [navigation, prompt]);
@@ -56,7 +52,7 @@ function Surroundings({ itemToOpen }) {
   );
 }
 
-export function RootNavigator({ fallback, itemToOpen }) {
+export function RootNavigator() {
   const theme = useNavigationTheme();
   const [navigable, setNavigable] = useState(false);
   return (
@@ -65,11 +61,10 @@ export function RootNavigator({ fallback, itemToOpen }) {
         theme={theme}
         linking={linking}
         documentTitle={documentTitle}
-        fallback={fallback}
         onReady={() => setNavigable(true)}
       >
         <StackNavigator />
-        {navigable && <Surroundings itemToOpen={itemToOpen} />}
+        {navigable && <EventsAndOverlays />}
       </NavigationContainer>
     </QueryClientProvider>
   );

@@ -23,6 +23,8 @@ export const StackNavigator = memo(function StackNavigator() {
       screenOptions={{
         headerShown: false,
         animation: still ? 'none' : 'default',
+        // Without an animation, the navigator would turn the back swipe off.
+        gestureEnabled: Platform.OS === 'ios',
         // A detached list loses its place, and on web an unbounded card does not scroll.
         detachPreviousScreen: false,
         cardStyle: styles.card,

@@ -1,23 +1,23 @@
 import { Button } from '../components/ui/controls/Button';
 import { Card } from '../components/ui/content/Card';
+import { BackBar } from '../components/ui/layout/BackBar';
 import { Screen } from '../components/ui/layout/Screen';
 import { ScreenTitle } from '../components/ui/layout/ScreenTitle';
 import { ScrollBody } from '../components/ui/layout/ScrollBody';
 import { StateMessage } from '../components/ui/feedback/StateMessage';
 import { Text } from '../components/ui/content/Text';
-import { ToastHost } from '../components/ui/overlays/ToastHost';
 import { crashReport } from '../domain/crashReport';
 import { AboutService } from '../services/device/AboutService';
 import { shareAsText } from '../state/app/sharing';
 
-export function ErrorScreen({ error, onRetry }) {
+export function ErrorScreen({ error, onRetry, pushed }) {
   const report = crashReport(error, AboutService);
   return (
     <Screen>
-      <ScreenTitle title="Foothold" subtitle="Sorry about this" />
+      {pushed ? <BackBar title="Foothold" /> : <ScreenTitle title="Foothold" />}
       <ScrollBody>
         <StateMessage
-          icon="bandage-outline"
+          icon="crash"
           tone="danger"
           title="Something went wrong"
           message="Your favorites are safe."
@@ -30,16 +30,15 @@ export function ErrorScreen({ error, onRetry }) {
           <Button
             small
             kind="tinted"
-            icon="share-outline"
+            icon="share"
             label="Share report"
             onPress={() => shareAsText(report)}
           />
-          <Text variant="detail" color="muted" selectable>
+          <Text variant="caption" color="muted" selectable>
             {report}
           </Text>
         </Card>
       </ScrollBody>
-      <ToastHost />
     </Screen>
   );
 }

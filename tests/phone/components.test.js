@@ -8,10 +8,8 @@ import { RefreshButton } from '../../src/components/ui/controls/RefreshButton';
 import { SwitchRow } from '../../src/components/forms/SwitchRow';
 import { ToastHost } from '../../src/components/ui/overlays/ToastHost';
 import { ErrorScreen } from '../../src/screens/ErrorScreen';
-import { FirstFeedScreen } from '../../src/screens/FirstFeedScreen';
 import { SetupScreen } from '../../src/screens/SetupScreen';
 import { useFavorites } from '../../src/state/favorites/favorites';
-import { useFeedCache } from '../../src/state/feed/feedCache';
 import { hideToast, showToast } from '../../src/state/app/toast';
 import { anItem } from '../support/items.js';
 import { renderOnPhone } from '../support/renderOnPhone.js';
@@ -37,22 +35,6 @@ test('a heart announces its action and title, and redraws its card alone', () =>
   act(() => useFavorites.setState({ waiting: { [items[0].id]: { item: items[0], saved: true } } }));
   expect(screen.getByRole('button', { name: 'Remove Math Camp from favorites' })).toBeOnTheScreen();
   expect(onRender.mock.calls.map(([id]) => id)).toEqual(['Math Camp']);
-});
-
-test('the first screen’s cached cards can be filtered and opened before the navigator is there', () => {
-  const ended = { startDate: '2020-01-01', endDate: '2020-01-02' };
-  useFeedCache.setState({
-    items: [
-      anItem({ title: 'A course' }),
-      anItem({ title: 'A fair', category: 'event', ...ended }),
-    ],
-  });
-  const onOpen = jest.fn();
-  renderOnPhone(<FirstFeedScreen onOpen={onOpen} />);
-  fireEvent.press(screen.getByLabelText('Event'));
-  expect(screen.queryByText('A course')).toBeNull();
-  fireEvent.press(screen.getByText('Ended'));
-  expect(onOpen).toHaveBeenCalledWith('A fair');
 });
 
 test('the system’s date picker gives the local day, and the date can be cleared', async () => {

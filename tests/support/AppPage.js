@@ -26,10 +26,16 @@ export class AppPage {
   search = (text) => this.field('Search by title').fill(text);
   sees = (text) => expect(this.text(text).first()).toBeVisible();
 
-  /** Opens a route, and waits until the navigator has taken over from the first screen. */
+  /** Opens a route, and waits for its screen. */
   async open(path = '/') {
     await this.page.goto(path);
     await expect(this.page).toHaveTitle(/· Foothold/);
+  }
+
+  /** Runs the page as a slow phone would. */
+  async throttle() {
+    const devTools = await this.page.context().newCDPSession(this.page);
+    await devTools.send('Emulation.setCPUThrottlingRate', { rate: 4 });
   }
 
   reload = () => this.open(this.page.url());

@@ -34,9 +34,11 @@ export const test = base.extend({
     expect(errors).toEqual([]);
   },
 
-  app: async ({ page, errors: _watched }, provide) => {
+  app: async ({ page, errors: _watched }, provide, { project }) => {
     await clearItems();
-    await provide(new AppPage(page));
+    const app = new AppPage(page);
+    if (project.name === 'slow') await app.throttle();
+    await provide(app);
     await page.unrouteAll({ behavior: 'ignoreErrors' });
   },
 

@@ -1,6 +1,6 @@
 import { requestSignIn } from '../../state/account/session';
-import { Card } from '../ui/content/Card';
 import { InfoRow } from '../ui/content/InfoRow';
+import { RowGroup } from '../ui/content/RowGroup';
 import { ScrollBody } from '../ui/layout/ScrollBody';
 import { StateMessage } from '../ui/feedback/StateMessage';
 
@@ -9,11 +9,11 @@ export function GuestInvite({ benefits, children, ...invitation }) {
   return (
     <ScrollBody>
       <StateMessage {...invitation} action={{ label: 'Sign in', onPress: () => requestSignIn() }} />
-      <Card>
+      <RowGroup>
         {benefits.map((benefit) => (
           <InfoRow key={benefit.title} {...benefit} />
         ))}
-      </Card>
+      </RowGroup>
       {children}
     </ScrollBody>
   );

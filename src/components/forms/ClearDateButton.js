@@ -3,7 +3,7 @@ import { IconButton } from '../ui/controls/IconButton';
 export function ClearDateButton({ label, onPress }) {
   return (
     <IconButton
-      icon="close-circle"
+      icon="clear"
       color="muted"
       label={`Clear ${label.toLowerCase()}`}
       onPress={onPress}

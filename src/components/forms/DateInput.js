@@ -37,7 +37,7 @@ export function DateInput({ label, value, onChange, invalid }) {
   return (
     <FieldBox invalid={invalid}>
       <Touchable label={`${label}: ${shown}`} onPress={handleOpen} style={styles.opener}>
-        <Icon name="calendar-clear-outline" color="muted" />
+        <Icon name="date" color="muted" />
         <Text color={value ? 'text' : 'muted'}>{shown}</Text>
       </Touchable>
       {value !== '' && <ClearDateButton label={label} onPress={() => onChange('')} />}

@@ -44,7 +44,7 @@ export function Field({ name, label, optional, limit, inputRef, children }) {
         </Fill>
         {limit && (
           <Text
-            variant="detail"
+            variant="caption"
             color={length > limit.max ? 'danger' : 'muted'}
           >{`${length}/${limit.max}`}</Text>
         )}
@@ -52,7 +52,7 @@ export function Field({ name, label, optional, limit, inputRef, children }) {
       {children({ value, onChange, onBlur, invalid: Boolean(error) })}
       {error && (
         <Row gap={6} role="alert" aria-live="polite">
-          <Icon name="alert-circle" size={16} color="danger" />
+          <Icon name="alert" size={16} color="danger" />
           <Fill>
             <Text variant="detail" color="danger">
               {error.message}

@@ -14,10 +14,15 @@ export function FieldBox({ focused, invalid, style, children }) {
 }
 
 /** A text input in its outline, with optional controls `before` and `after` it. */
-export function InputBox({ before, after, invalid, onBlur, style, ...props }) {
+export function InputBox({ before, after, invalid, onFocus, onBlur, style, inputStyle, ...props }) {
   const styles = useStyles();
   const colors = useColors();
   const [focused, setFocused] = useState(false);
+
+  function handleFocus() {
+    setFocused(true);
+    onFocus?.();
+  }
 
   function handleBlur() {
     setFocused(false);
@@ -32,9 +37,9 @@ export function InputBox({ before, after, invalid, onBlur, style, ...props }) {
         maxFontSizeMultiplier={2}
         aria-invalid={invalid}
         {...props}
-        onFocus={() => setFocused(true)}
+        onFocus={handleFocus}
         onBlur={handleBlur}
-        style={[styles.input, props.multiline && styles.multiline]}
+        style={[styles.input, props.multiline && styles.multiline, inputStyle]}
       />
       {after}
     </FieldBox>
@@ -48,7 +53,7 @@ const useStyles = themedStyles((colors) => ({
     minHeight: 46,
     borderWidth: 1,
     borderColor: colors.border,
-    borderRadius: radius.card,
+    borderRadius: radius.field,
     backgroundColor: colors.card,
   },
   focused: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },

@@ -4,11 +4,11 @@ import { Icon } from '../ui/content/Icon';
 import { IconButton } from '../ui/controls/IconButton';
 import { InputBox } from './InputBox';
 
-export function SearchField({ value, onChange }) {
+export function SearchField({ value, onChange, label = 'Search by title', placeholder = label }) {
   return (
     <InputBox
-      aria-label="Search by title"
-      placeholder="Search by title"
+      aria-label={label}
+      placeholder={placeholder}
       value={value}
       onChangeText={onChange}
       autoCapitalize="none"
@@ -19,7 +19,7 @@ export function SearchField({ value, onChange }) {
       after={
         value !== '' && (
           <IconButton
-            icon="close-circle"
+            icon="clear"
             color="muted"
             label="Clear search"
             onPress={() => onChange('')}

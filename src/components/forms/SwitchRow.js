@@ -1,4 +1,5 @@
 import { InfoRow } from '../ui/content/InfoRow';
+import { checkable } from '../ui/controls/Touchable';
 import { SwitchKnob } from './SwitchKnob';
 
 /** The whole row is the switch, which gives a thumb and a screen reader one large target. */
@@ -6,11 +7,9 @@ export function SwitchRow({ on, onChange, ...row }) {
   return (
     <InfoRow
       {...row}
-      role="switch"
       label={row.title}
       accessibilityHint={row.detail}
-      aria-checked={on}
-      onPress={() => onChange(!on)}
+      {...checkable('switch', on, () => onChange(!on))}
     >
       <SwitchKnob on={on} />
     </InfoRow>

@@ -16,7 +16,7 @@ export function TextField({ name, label, optional, limit, secret, next, onSubmit
   };
   const showButton = secret && (
     <IconButton
-      icon={shown ? 'eye-off-outline' : 'eye-outline'}
+      icon={shown ? 'hide' : 'show'}
       color="muted"
       label={shown ? 'Hide password' : 'Show password'}
       onPress={() => setShown(!shown)}

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { categoryIcons, radius } from '../../config/theme';
+import { radius } from '../../config/theme';
 import { CATEGORIES, CATEGORY_LABELS } from '../../domain/categories';
 import { Icon } from '../ui/content/Icon';
 import { Text } from '../ui/content/Text';
@@ -23,7 +23,7 @@ export function CategoryGrid({ isSelected, onPress }) {
             style={[styles.option, selected && styles.selected]}
           >
             <Icon
-              name={selected ? 'checkmark-circle' : categoryIcons[category]}
+              name={selected ? 'done' : category}
               size={18}
               color={selected ? 'accent' : tones[category].text}
             />
@@ -42,11 +42,11 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     minWidth: '48.7%',
     gap: 5,
-    paddingLeft: 8,
+    paddingLeft: 10,
     paddingRight: 5,
-    borderWidth: 2,
+    borderWidth: 1,
     borderColor: colors.line,
-    borderRadius: radius.card,
+    borderRadius: radius.field,
   },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentWash },
 }));

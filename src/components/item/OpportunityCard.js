@@ -1,55 +1,91 @@
 import { StyleSheet, View } from 'react-native';
-import { closedOn, describeDates, describeDeadline } from '../../domain/item/deadlines';
+import { space } from '../../config/theme';
+import { CATEGORY_LABELS } from '../../domain/categories';
+import { formatDay } from '../../domain/dates';
+import { countdown, describeDates, isOver, leadingDay } from '../../domain/item/deadlines';
 import { useToday } from '../../state/app/device';
+import { Badge } from '../ui/content/Badge';
 import { Card } from '../ui/content/Card';
 import { Icon } from '../ui/content/Icon';
-import { ItemBadges } from './ItemBadges';
+import { MarkedText } from '../ui/content/MarkedText';
 import { Text } from '../ui/content/Text';
+import { useColors } from '../ui/theming';
+import { DateBlock } from './DateBlock';
+import { DeadlineBadge } from './DeadlineBadge';
 
-function Fact({ icon, text }) {
-  if (!text) return null;
+/** What the date block leaves unsaid: how soon it closes, or else its other dates. */
+function Timing({ item, day, today }) {
+  if (item.status === 'archived') return <Badge tone="neutral" label="Archived" />;
+  if (isOver(item, today))
+    return <Badge tone="neutral" label={item.deadline ? 'Closed' : 'Ended'} />;
+  if (countdown(item, today)?.urgency) return <DeadlineBadge item={item} today={today} />;
+  const deadlineUnsaid = item.deadline && day !== item.deadline;
   return (
-    <View style={styles.fact}>
-      <Icon name={icon} size={15} color="muted" />
-      <Text variant="detail" color="secondary" style={styles.factText}>
-        {text}
+    <Text variant="caption" color="muted">
+      {deadlineUnsaid ? `Closes ${formatDay(item.deadline, today)}` : describeDates(item, today)}
+    </Text>
+  );
+}
+
+function Byline({ organizer, search, isNew, stage }) {
+  if (!organizer && !isNew && !stage) return null;
+  return (
+    <View style={styles.byline}>
+      {isNew && <Badge tone="accent" label="New" />}
+      {stage && <Badge tone="accent" label={stage} />}
+      <Text variant="caption" color="secondary" numberOfLines={1} style={styles.organizer}>
+        {organizer && <MarkedText text={organizer} search={search} />}
       </Text>
     </View>
   );
 }
 
-/** `corner` lies beside the tappable card and not in it, so a screen reader reaches both. */
-export function OpportunityCard({ item, onPress, corner, badge }) {
+/**
+ * `day` is the date that leads, `search` the words to mark, and `stage` a stage's label. `corner`
+ * lies beside the tappable card and not in it, so a screen reader reaches both.
+ */
+export function OpportunityCard({
+  item,
+  onPress,
+  corner,
+  badge,
+  day = leadingDay(item),
+  ...marks
+}) {
   const today = useToday();
-  const deadline = describeDeadline(item, today);
-  const dates = describeDates(item, today);
+  const colors = useColors();
+  const { title, category, organizer } = item;
+  const over = isOver(item, today);
+  const ended = over && !item.deadline;
+  const categoryColor = over ? 'muted' : colors.tones[category]?.text;
   return (
-    <View testID="card">
-      <Card onPress={onPress} style={styles.card}>
-        <ItemBadges item={item} today={today} style={corner && styles.badges}>
-          {badge}
-        </ItemBadges>
-        <View>
+    <View testID="card" style={styles.grows}>
+      <Card onPress={onPress} style={[styles.grows, styles.card, ended && styles.ended]}>
+        <DateBlock item={item} day={day} small={ended} muted={over} />
+        <View style={styles.words}>
           <Text
             testID="card-title"
-            variant="cardTitle"
-            color={closedOn(item, today) ? 'muted' : 'text'}
-            numberOfLines={3}
+            variant={ended ? 'detailStrong' : 'cardTitle'}
+            color={over ? 'muted' : 'text'}
+            numberOfLines={ended ? 1 : 3}
+            style={corner && styles.besideCorner}
           >
-            {item.title}
+            <MarkedText text={title} search={marks.search} />
           </Text>
-          {item.organizer ? (
-            <Text variant="detail" color="muted" numberOfLines={1}>
-              {item.organizer}
-            </Text>
-          ) : null}
-        </View>
-        {deadline || dates ? (
+          {!ended && <Byline organizer={organizer} {...marks} />}
           <View style={styles.facts}>
-            <Fact icon="flag-outline" text={deadline} />
-            <Fact icon="calendar-clear-outline" text={dates} />
+            {category && (
+              <>
+                <Icon name={category} size={13} color={categoryColor} />
+                <Text variant="captionStrong" color={categoryColor} style={styles.category}>
+                  {CATEGORY_LABELS[category]}
+                </Text>
+              </>
+            )}
+            <Timing item={item} day={day} today={today} />
+            {badge}
           </View>
-        ) : null}
+        </View>
       </Card>
       {corner && <View style={styles.corner}>{corner}</View>}
     </View>
@@ -57,10 +93,27 @@ export function OpportunityCard({ item, onPress, corner, badge }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 8 },
-  badges: { paddingRight: 36 },
-  corner: { position: 'absolute', top: 6, right: 6 },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 14, rowGap: 2 },
-  fact: { flexDirection: 'row', alignItems: 'center', gap: 5, maxWidth: '100%' },
-  factText: { flexShrink: 1 },
+  grows: { flexGrow: 1 },
+  card: { flexDirection: 'row', alignItems: 'flex-start', padding: space.row },
+  ended: {
+    alignItems: 'center',
+    paddingVertical: 8,
+    backgroundColor: 'transparent',
+    boxShadow: 'none',
+  },
+  words: { flex: 1, gap: 2 },
+  besideCorner: { marginRight: 32 },
+  corner: { position: 'absolute', top: 2, right: 4 },
+  byline: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  organizer: { flexShrink: 1 },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 4,
+    minHeight: 22,
+    marginTop: 2,
+    alignContent: 'center',
+  },
+  category: { marginRight: 4 },
 });

@@ -12,10 +12,13 @@ export function hideToast() {
 }
 
 /** `action` is an optional `{ label, onPress }`. */
-export function showToast(message, action) {
+export function showToast(message, action, { durationMs = TOAST_MS } = {}) {
   clearTimeout(timer);
-  timer = setTimeout(hideToast, TOAST_MS);
+  timer = setTimeout(hideToast, durationMs);
   useToast.setState({ toast: { message, action } });
 }
 
-export const showError = (error) => showToast(error.message);
+export function showError(error) {
+  // Sign in has said it already, and by now somebody else may be signed in.
+  if (error.kind !== 'expired') showToast(error.message);
+}

@@ -20,11 +20,11 @@ const styles = StyleSheet.create({
   badge: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 5,
+    gap: 4,
     maxWidth: '100%',
     paddingHorizontal: 8,
-    paddingVertical: 4,
-    borderRadius: radius.badge,
+    paddingVertical: 3,
+    borderRadius: radius.pill,
   },
   label: { flexShrink: 1 },
 });

@@ -4,7 +4,7 @@ import { Text } from './Text';
 import { themedStyles } from '../theming';
 import { Touchable } from '../controls/Touchable';
 
-/** A raised surface; tappable if it has `onPress`. */
+/** A white surface; tappable if it has `onPress`. */
 export function Card({ title, style, children, ...props }) {
   const styles = useStyles();
   const Surface = props.onPress ? Touchable : View;
@@ -24,6 +24,8 @@ const useStyles = themedStyles((colors) => ({
   card: {
     gap: space.row,
     padding: space.card,
+    borderWidth: 1,
+    borderColor: colors.line,
     borderRadius: radius.card,
     backgroundColor: colors.card,
     boxShadow: colors.cardShadow,

@@ -40,9 +40,9 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     gap: space.card,
     padding: space.gutter,
-    borderRadius: radius.hero,
+    borderRadius: radius.card,
     backgroundColor: colors.solid,
-    boxShadow: colors.heroShadow,
+    boxShadow: colors.raisedShadow,
   },
   words: { gap: 4 },
   leaf: {

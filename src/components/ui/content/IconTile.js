@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { useColors } from '../theming';
 
-export function IconTile({ icon, tone = 'accent', size = 40 }) {
+export function IconTile({ icon, tone = 'accent', size = 36 }) {
   const { text, tint } = useColors().tones[tone];
   return (
     <View

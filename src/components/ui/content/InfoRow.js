@@ -7,15 +7,15 @@ import { Text } from './Text';
 import { Touchable } from '../controls/Touchable';
 
 /** An icon, a title and a line about it; tappable if it has `onPress`. Children go at its end. */
-export function InfoRow({ icon, tone, title, detail, endIcon, children, ...props }) {
+export function InfoRow({ icon, tone, title, detail, endIcon, children, style, ...props }) {
   const Container = props.onPress ? Touchable : View;
   return (
-    <Container {...props} style={styles.row}>
+    <Container {...props} style={[styles.row, style]}>
       {icon && <IconTile icon={icon} tone={tone} />}
       <Fill>
         <Text variant="strong">{title}</Text>
         {detail ? (
-          <Text variant="detail" color="muted">
+          <Text variant="caption" color="muted">
             {detail}
           </Text>
         ) : null}

@@ -9,6 +9,7 @@ import { Touchable } from './Touchable';
 const KINDS = {
   solid: (colors) => ({ tint: colors.solid, text: colors.onSolid }),
   tinted: (colors) => colors.tones.accent,
+  outline: (colors) => ({ tint: colors.card, text: colors.text, line: colors.line }),
   plain: (colors) => ({ text: colors.accent }),
   danger: (colors) => ({ tint: colors.dangerSolid, text: colors.onSolid }),
   plainDanger: (colors) => ({ text: colors.danger }),
@@ -19,13 +20,18 @@ const greyed = ({ tint }, colors) => ({ tint: tint && colors.sunken, text: color
 export function Button({ label, icon, kind = 'solid', small, busy, disabled, style, ...props }) {
   const colors = useColors();
   const look = KINDS[kind](colors);
-  const { tint, text } = disabled ? greyed(look, colors) : look;
+  const { tint, text, line } = disabled ? greyed(look, colors) : look;
   return (
     <Touchable
       aria-busy={Boolean(busy)}
       disabled={Boolean(disabled)}
       {...props}
-      style={[styles.button, small ? styles.small : styles.large, { backgroundColor: tint }, style]}
+      style={[
+        styles.button,
+        small ? styles.small : styles.large,
+        { backgroundColor: tint, borderColor: line ?? 'transparent' },
+        style,
+      ]}
     >
       {busy ? (
         <Spinner aria-hidden color={text} />
@@ -45,9 +51,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    borderRadius: radius.card,
+    borderWidth: 1,
+    borderRadius: radius.field,
   },
-  large: { paddingHorizontal: 16, paddingVertical: 13 },
+  large: { paddingHorizontal: 16, paddingVertical: 11 },
   small: { paddingHorizontal: 12, paddingVertical: 8 },
   label: { flexShrink: 1, textAlign: 'center' },
 });

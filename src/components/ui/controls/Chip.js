@@ -3,25 +3,26 @@ import { radius } from '../../../config/theme';
 import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
 import { themedStyles, useColors } from '../theming';
-import { selectedState, Touchable } from './Touchable';
+import { Touchable } from './Touchable';
 
-export function Chip({ label, icon, tone, count, selected, onPress }) {
+/** A pill inside a thumb-sized target. Its row or group says what kind of control it is. */
+export function Chip({ label, icon, tone = 'neutral', count, selected, ...props }) {
   const styles = useStyles();
   const { tones } = useColors();
+  const color = selected ? tones.accent.text : 'secondary';
   return (
     <Touchable
       label={count === undefined ? label : `${label} ${count}`}
-      {...selectedState(selected)}
-      onPress={onPress}
+      {...props}
       style={styles.target}
     >
       <View style={[styles.chip, selected && styles.selected]}>
-        {icon && <Icon name={icon} size={15} color={selected ? 'onSolid' : tones[tone].text} />}
-        <Text variant="detailStrong" color={selected ? 'onSolid' : 'secondary'}>
+        {icon && <Icon name={icon} size={14} color={tones[selected ? 'accent' : tone].text} />}
+        <Text variant="captionStrong" color={color} style={styles.label}>
           {label}
         </Text>
         {count !== undefined && (
-          <Text variant="detail" color={selected ? 'onSolidMuted' : 'muted'}>
+          <Text variant="caption" color={color}>
             {count}
           </Text>
         )}
@@ -31,17 +32,23 @@ export function Chip({ label, icon, tone, count, selected, onPress }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  target: { justifyContent: 'center', borderRadius: radius.chip },
+  target: { justifyContent: 'center', maxWidth: '100%', borderRadius: radius.pill },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: 13,
+    paddingHorizontal: 12,
     paddingVertical: 7,
-    borderRadius: radius.chip,
+    borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
-  selected: { borderColor: colors.solid, backgroundColor: colors.solid },
+  selected: {
+    borderColor: colors.accent,
+    boxShadow: `inset 0 0 0 1px ${colors.accent}`,
+    backgroundColor: colors.tones.accent.tint,
+  },
+  label: { flexShrink: 1 },
 }));

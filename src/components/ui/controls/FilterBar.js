@@ -1,38 +1,42 @@
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { size, space } from '../../../config/theme';
-import { Chip } from './Chip';
+import { space } from '../../../config/theme';
+import { useWide } from '../../../hooks/useWide';
 import { SearchField } from '../../forms/SearchField';
+import { ChipRow } from './ChipRow';
 
-/** A search field over a row of chips (`{ value, ...Chip's props }`), bound to a filters store. */
-export function FilterBar({ filters, chips }) {
-  const { typed, type, chip, choose } = useStore(filters);
-  // A mouse cannot swipe the row, so wide screens show every chip.
-  const isWide = useWindowDimensions().width >= size.column;
-  const row = chips.map(({ value, ...props }) => (
-    <Chip key={props.label} {...props} selected={value === chip} onPress={() => choose(value)} />
-  ));
+function BoundSearch({ filters }) {
+  const typed = useStore(filters, (state) => state.typed);
+  return <SearchField value={typed} onChange={filters.getState().type} />;
+}
+
+/** A search field and a row of chips, bound to a filters store. Children go between the two. */
+export function FilterBar({ filters, chips, children }) {
+  const chip = useStore(filters, (state) => state.chip);
+  const wide = useWide();
   return (
     <View style={styles.bar}>
-      <SearchField value={typed} onChange={type} />
-      {isWide ? (
-        <View style={[styles.chips, styles.wrapped]}>{row}</View>
-      ) : (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.chips}
-        >
-          {row}
-        </ScrollView>
-      )}
+      <View style={wide ? styles.sideBySide : styles.stacked}>
+        <View style={wide && styles.half}>
+          <BoundSearch filters={filters} />
+        </View>
+        {children && <View style={wide ? styles.secondHalf : styles.inset}>{children}</View>}
+      </View>
+      <ChipRow chips={chips} value={chip} onChange={filters.getState().choose} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { gap: 6, paddingBottom: 4 },
-  chips: { columnGap: 8, paddingHorizontal: space.gutter },
-  wrapped: { flexDirection: 'row', flexWrap: 'wrap' },
+  bar: { gap: 4, paddingBottom: 2 },
+  stacked: { gap: 8 },
+  inset: { marginHorizontal: space.gutter },
+  sideBySide: { flexDirection: 'row', alignItems: 'center' },
+  // The search field brings its own gutters; this lines both halves up with two columns of cards.
+  half: { width: '50%', marginRight: -space.gutter + space.row, flexGrow: 1 },
+  secondHalf: {
+    width: '50%',
+    marginRight: -space.row / 2,
+    paddingRight: space.gutter + space.row / 2,
+  },
 });

@@ -15,5 +15,5 @@ export function IconButton({ icon, iconSize = 22, color = 'text', round, busy, s
 
 const useStyles = themedStyles((colors) => ({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: size.touch / 2 },
-  round: { backgroundColor: colors.line },
+  round: { borderWidth: 1, borderColor: colors.line, backgroundColor: colors.card },
 }));

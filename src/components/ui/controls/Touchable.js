@@ -19,6 +19,18 @@ export const selectedState = (selected) => ({
   accessibilityState: { selected },
 });
 
+/** Props for a checkbox, radio or switch. In a browser, only buttons get the space bar by themselves. */
+export const checkable = (role, checked, onPress) => ({
+  role,
+  'aria-checked': checked,
+  onPress,
+  onKeyDown(event) {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    onPress();
+  },
+});
+
 const styles = StyleSheet.create({
   target: { minHeight: size.touch, minWidth: size.touch },
   pressed: { opacity: 0.7 },

@@ -7,7 +7,7 @@ import { useColors } from '../theming';
 import { Touchable } from '../controls/Touchable';
 
 /** `action` is `{ label, onPress }`. It sits beside a one-line banner and under a longer one. */
-export function Banner({ tone = 'warning', icon, title, message, action, role }) {
+export function Banner({ tone = 'warning', icon = 'alert', title, message, action, role }) {
   const { text, tint } = useColors().tones[tone];
   const isLong = Boolean(title && message);
   const button = action && (
@@ -19,7 +19,6 @@ export function Banner({ tone = 'warning', icon, title, message, action, role })
   );
   return (
     <View role={role} style={[styles.banner, { backgroundColor: tint }]}>
-      <View style={[styles.bar, { backgroundColor: text }]} />
       <Row gap={10} style={isLong && styles.fromTop}>
         <Icon name={icon} color={text} />
         <Fill>
@@ -45,10 +44,8 @@ const styles = StyleSheet.create({
   banner: {
     paddingVertical: 12,
     paddingHorizontal: 16,
-    borderRadius: radius.card,
-    overflow: 'hidden',
+    borderRadius: radius.field,
   },
-  bar: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 4 },
   fromTop: { alignItems: 'flex-start' },
   action: { alignItems: 'center', justifyContent: 'center', marginVertical: -12 },
   actionBelow: { alignSelf: 'flex-start', marginTop: -4 },

@@ -8,8 +8,11 @@ export class ErrorBoundary extends Component {
   }
 
   render() {
-    const { fallback: Fallback, children } = this.props;
+    const { renderFailure, children } = this.props;
     if (!this.state.failure) return children;
-    return <Fallback {...this.state.failure} onRetry={() => this.setState({ failure: null })} />;
+    return renderFailure({
+      ...this.state.failure,
+      onRetry: () => this.setState({ failure: null }),
+    });
   }
 }

@@ -4,10 +4,9 @@ import { Card } from '../content/Card';
 import { themedStyles } from '../theming';
 
 const LINES = [
-  { width: '28%', height: 24 },
-  { width: '88%', height: 20 },
-  { width: '52%', height: 14 },
-  { width: '36%', height: 14 },
+  { width: '88%', height: 18 },
+  { width: '52%', height: 12 },
+  { width: '36%', height: 16 },
 ];
 
 export function Skeleton({ cards = 4 }) {
@@ -15,10 +14,13 @@ export function Skeleton({ cards = 4 }) {
   return (
     <View accessible role="progressbar" aria-label="Loading" style={styles.cards}>
       {Array.from({ length: cards }, (_, index) => (
-        <Card key={index}>
-          {LINES.map((line) => (
-            <View key={line.width} style={[styles.line, line]} />
-          ))}
+        <Card key={index} style={styles.card}>
+          <View style={[styles.shape, styles.block]} />
+          <View style={styles.lines}>
+            {LINES.map((line) => (
+              <View key={line.width} style={[styles.shape, line]} />
+            ))}
+          </View>
         </Card>
       ))}
     </View>
@@ -27,5 +29,8 @@ export function Skeleton({ cards = 4 }) {
 
 const useStyles = themedStyles((colors) => ({
   cards: { gap: space.row },
-  line: { borderRadius: radius.badge, backgroundColor: colors.sunken },
+  card: { flexDirection: 'row' },
+  shape: { borderRadius: radius.field, backgroundColor: colors.sunken },
+  block: { width: 52, height: 56 },
+  lines: { flex: 1, gap: 8 },
 }));

@@ -1,19 +1,41 @@
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../../config/theme';
-import { useOnline } from '../../../state/app/device';
-import { Button } from '../controls/Button';
-import { IconTile } from '../content/IconTile';
+import { useKeyProblem, useOnline } from '../../../state/app/device';
+import { AppMark } from '../content/AppMark';
+import { Fill, Row } from '../content/Row';
 import { Text } from '../content/Text';
+import { Button } from '../controls/Button';
+
+/** The same message as one row, for when other content follows it. */
+function CompactMessage({ title, message, action }) {
+  return (
+    <Row style={styles.compact}>
+      <Fill>
+        <Text variant="strong" level={2}>
+          {title}
+        </Text>
+        {message && (
+          <Text variant="caption" color="muted">
+            {message}
+          </Text>
+        )}
+      </Fill>
+      {action && <Button small kind="tinted" {...action} />}
+    </Row>
+  );
+}
 
 /** What stands in for content, and what to do next. `action` holds a Button's props. */
-export function StateMessage({ icon, tone, title, message, action }) {
+export function StateMessage({ icon, tone, compact, ...wording }) {
+  if (compact) return <CompactMessage {...wording} />;
+  const { title, message, action } = wording;
   return (
     <View style={styles.block}>
-      <IconTile icon={icon} tone={tone} size={72} />
-      <Text variant="cardTitle" level={2} style={[styles.centred, styles.apart]}>
+      <AppMark icon={icon} tone={tone} size={96} />
+      <Text variant="section" level={2} style={[styles.centred, styles.apart]}>
         {title}
       </Text>
-      <Text color="muted" style={styles.centred}>
+      <Text variant="detail" color="muted" style={styles.centred}>
         {message}
       </Text>
       {action && <Button {...action} style={[styles.apart, styles.action]} />}
@@ -21,26 +43,33 @@ export function StateMessage({ icon, tone, title, message, action }) {
   );
 }
 
-export function LoadFailure({ onRetry }) {
+export function LoadFailure({ error, onRetry }) {
   const online = useOnline();
+  const keyProblem = useKeyProblem();
+  const wording = online
+    ? {
+        icon: 'alert',
+        title: 'Couldn’t load',
+        message: keyProblem ?? error?.message ?? 'Try again in a moment.',
+      }
+    : {
+        icon: 'offline',
+        title: 'No connection',
+        message: 'This isn’t on your device yet. It loads when you reconnect.',
+      };
   return (
     <StateMessage
-      icon="cloud-offline-outline"
       tone="neutral"
-      title={online ? 'Couldn’t load' : 'No connection'}
-      message={
-        online
-          ? 'The server didn’t answer. Try again in a moment.'
-          : 'This isn’t on your device yet. It loads when you reconnect.'
-      }
-      action={{ label: 'Retry', onPress: onRetry }}
+      {...wording}
+      action={{ label: 'Retry', onPress: () => onRetry() }}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  block: { alignItems: 'center', gap: 6, paddingTop: 48, paddingBottom: space.block },
+  block: { alignItems: 'center', gap: 4, paddingTop: 40, paddingBottom: space.block },
+  compact: { paddingLeft: 4 },
   centred: { maxWidth: 320, textAlign: 'center' },
-  apart: { marginTop: 14 },
+  apart: { marginTop: space.card },
   action: { minWidth: 160 },
 });

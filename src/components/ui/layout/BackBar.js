@@ -9,16 +9,16 @@ import { Text } from '../content/Text';
 export function BackBar({ title, closes, children }) {
   const navigation = useNavigation();
   return (
-    <Row style={styles.bar}>
+    <Row gap={8} style={styles.bar}>
       <IconButton
         round
-        icon={closes ? 'close' : 'arrow-back'}
+        icon={closes ? 'close' : 'back'}
         label={closes ? 'Close' : 'Back'}
         onPress={() => navigation.goBack()}
       />
-      <Fill>
+      <Fill style={styles.title}>
         {title && (
-          <Text variant="cardTitle" level={1}>
+          <Text variant="section" level={1} numberOfLines={2}>
             {title}
           </Text>
         )}
@@ -29,5 +29,6 @@ export function BackBar({ title, closes, children }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: space.gutter, paddingVertical: space.row },
+  bar: { paddingHorizontal: space.gutter, paddingVertical: 8 },
+  title: { marginLeft: 4 },
 });

@@ -1,22 +1,24 @@
 import { createContext, use, useCallback, useRef } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../../../config/theme';
-import { themedStyles } from '../theming';
 import { useReducedMotion } from '../../../hooks/useReducedMotion';
+import { BottomBar } from './BottomBar';
+import { useReportScroll } from './scrolledState';
 
 const Reveal = createContext(() => {});
 
 /** Gives a function that scrolls a view of the surrounding ScrollBody to the top. */
 export const useReveal = () => use(Reveal);
 
-/** A screen's scrolling content, kept clear of the keyboard and the home bar, over an optional footer. */
+/** A screen's scrolling content, kept clear of the home bar, over an optional footer. */
 export function ScrollBody({ footer, children }) {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   const animated = !useReducedMotion();
+  const reportScroll = useReportScroll();
   const scroller = useRef(null);
   const content = useRef(null);
+  const offset = useRef(0);
 
   const reveal = useCallback(
     (view) =>
@@ -26,34 +28,46 @@ export function ScrollBody({ footer, children }) {
     [animated],
   );
 
-  // iOS insets the scroll view by itself; edge-to-edge Android leaves that to the app.
+  function handleScroll({ nativeEvent }) {
+    offset.current = nativeEvent.contentOffset.y;
+    reportScroll(offset.current);
+  }
+
+  // The keyboard has shortened this view. Android and browsers follow the focus by themselves.
+  function keepFocusInSight({ nativeEvent: { layout } }) {
+    TextInput.State.currentlyFocusedInput()?.measureLayout(
+      content.current,
+      (x, y, width, height) => {
+        const needed = Math.min(y, y + height + space.row - layout.height);
+        if (needed > offset.current) scroller.current?.scrollTo({ y: needed, animated });
+      },
+    );
+  }
+
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      enabled={Platform.OS === 'android'}
-      keyboardVerticalOffset={insets.top}
-      style={styles.body}
-    >
+    <View style={styles.body}>
       <ScrollView
         ref={scroller}
-        automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={16}
+        onScroll={handleScroll}
+        onLayout={Platform.OS === 'ios' ? keepFocusInSight : undefined}
         tabIndex={0}
       >
         <View
           ref={content}
           collapsable={false}
-          style={[styles.content, !footer && { marginBottom: insets.bottom }]}
+          style={[styles.content, !footer && { marginBottom: bottom }]}
         >
           <Reveal value={reveal}>{children}</Reveal>
         </View>
       </ScrollView>
-      {footer && <View style={[styles.footer, { marginBottom: insets.bottom }]}>{footer}</View>}
-    </KeyboardAvoidingView>
+      {footer && <BottomBar>{footer}</BottomBar>}
+    </View>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   body: { flex: 1 },
   content: {
     gap: space.card,
@@ -61,10 +75,4 @@ const useStyles = themedStyles((colors) => ({
     paddingTop: 4,
     paddingBottom: space.block,
   },
-  footer: {
-    paddingHorizontal: space.gutter,
-    paddingVertical: space.row,
-    borderTopWidth: 1,
-    borderTopColor: colors.line,
-  },
-}));
+});

@@ -1,55 +1,84 @@
-import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, size, space } from '../../../config/theme';
-import { Button } from '../controls/Button';
+import { useWide } from '../../../hooks/useWide';
 import { Entrance } from '../content/Entrance';
 import { Text } from '../content/Text';
+import { Button } from '../controls/Button';
 import { themedStyles } from '../theming';
 
+/** A bottom sheet on a phone, a dialog on a wide screen. Without `onClose` it cannot be dismissed. */
 export function Dialog({ title, message, cancelLabel = 'Cancel', onClose, children }) {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+  const wide = useWide();
+  const insets = useSafeAreaInsets();
+  const handleClose = () => onClose?.();
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={handleClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
-          <Entrance style={[styles.dialog, { marginVertical: top }]}>
-            <Text variant="cardTitle" level={2}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, wide && styles.centred, { paddingTop: insets.top + space.block }]}
+      >
+        {/* Not a button: keyboards and screen readers have Escape and Cancel. */}
+        <View
+          testID="scrim"
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={handleClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <Entrance
+          rise={wide ? 16 : 64}
+          onAccessibilityEscape={handleClose}
+          style={[styles.sheet, wide && styles.dialog]}
+        >
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              styles.content,
+              { paddingBottom: (wide ? 0 : insets.bottom) + (onClose ? 8 : space.gutter) },
+            ]}
+          >
+            <Text variant="section" level={2}>
               {title}
             </Text>
             {message && (
-              <Text color="secondary" style={styles.message}>
+              <Text variant="detail" color="secondary" style={styles.message}>
                 {message}
               </Text>
             )}
             {children}
-            <Button kind="plain" label={cancelLabel} onPress={onClose} />
-          </Entrance>
-        </ScrollView>
+            {onClose && <Button kind="plain" label={cancelLabel} onPress={handleClose} />}
+          </ScrollView>
+        </Entrance>
       </KeyboardAvoidingView>
     </Modal>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  scrim: { flex: 1, backgroundColor: colors.scrim },
-  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.gutter },
-  dialog: {
-    width: '100%',
-    maxWidth: size.dialog,
-    gap: space.row,
-    padding: space.gutter,
-    paddingBottom: 8,
-    borderWidth: 1,
-    borderColor: colors.line,
-    borderRadius: radius.dialog,
-    backgroundColor: colors.card,
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    backgroundColor: colors.scrim,
   },
+  centred: { justifyContent: 'center' },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: size.column,
+    borderTopLeftRadius: radius.dialog,
+    borderTopRightRadius: radius.dialog,
+    backgroundColor: colors.card,
+    boxShadow: colors.raisedShadow,
+  },
+  dialog: { maxWidth: size.dialog, marginBottom: space.block, borderRadius: radius.dialog },
+  content: { gap: space.row, paddingHorizontal: space.gutter, paddingTop: space.block },
   message: { marginTop: -4, marginBottom: 4 },
 }));

@@ -1,0 +1,23 @@
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '../ui/controls/Chip';
+import { checkable } from '../ui/controls/Touchable';
+
+/** One choice among a few `options`: `{ value, ...Chip's props }`. */
+export function RadioGroup({ label, options, value, onChange }) {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {options.map(({ value: own, ...chip }) => (
+        <Chip
+          key={String(own)}
+          {...chip}
+          selected={own === value}
+          {...checkable('radio', own === value, () => onChange(own))}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+});

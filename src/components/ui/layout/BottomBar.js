@@ -1,0 +1,23 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { space } from '../../../config/theme';
+import { themedStyles } from '../theming';
+
+/** Actions that stay at the foot of a screen. The tab bar already keeps clear of the home bar. */
+export function BottomBar({ aboveTabs, style, children }) {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View style={[styles.bar, !aboveTabs && { marginBottom: bottom }, style]}>{children}</View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: {
+    gap: 8,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.row,
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
+  },
+}));

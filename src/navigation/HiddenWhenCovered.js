@@ -1,0 +1,2 @@
+/** On phones, the navigators hide covered screens themselves. */
+export const HiddenWhenCovered = ({ children }) => children;
