@@ -5,7 +5,7 @@ import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { LOCAL_PUSH_SECRET } from '../scripts/lib/instanceWorkdir.js';
 
-const healthy = () => ({ status: 200, unreachable: false, goneTokens: new Set() });
+const healthy = () => ({ status: 200, unreachable: false, byToken: new Map() });
 
 export async function startFakePushGateway({ port, host = '127.0.0.1', onSend }) {
   const sends = [];
@@ -32,7 +32,7 @@ export async function startFakePushGateway({ port, host = '127.0.0.1', onSend })
     attempts.push({ token, payload });
     await faults.stalled;
     if (faults.unreachable || request.socket.destroyed) return null;
-    if (faults.goneTokens.has(token)) return 410;
+    if (faults.byToken.has(token)) return faults.byToken.get(token);
     if (faults.status !== 200) return faults.status;
 
     sends.push({ token, payload });
@@ -75,7 +75,11 @@ export async function startFakePushGateway({ port, host = '127.0.0.1', onSend })
     },
     /** Answers 410 for this token. */
     forgetToken(token) {
-      faults.goneTokens.add(token);
+      faults.byToken.set(token, 410);
+    },
+    /** Fails this token alone. `status` can be a promise, to answer late. */
+    failToken(token, status) {
+      faults.byToken.set(token, status);
     },
     recover() {
       faults.resume?.();

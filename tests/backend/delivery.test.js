@@ -30,7 +30,7 @@ afterEach(() => gateway.close());
 
 // The publish function's own first step, with no worker after it.
 const publishAndDie = ({ withPush = true } = {}) =>
-  dataOf(operator.rpc('publish_opportunity', { p_id: draft.id, p_with_push: withPush }));
+  dataOf(operator.rpc('publish_opportunities', { p_ids: [draft.id], p_has_gateway: withPush }));
 
 const attemptsReach = (count) => waitFor(`${count} sends`, () => gateway.attempts.length >= count);
 const skipTheWait = () => sql('update private.push_outbox set due_at = now()');

@@ -25,6 +25,8 @@ import {
   updateItem,
 } from './helpers.js';
 
+const OVER = 'This item is already over. Change its dates to publish.';
+
 let editor;
 let draft;
 let gateway;
@@ -75,8 +77,8 @@ test('five calls at once publish once and notify once', async () => {
 });
 
 test('a repeat, a restore and an extended deadline notify nobody, not even a newer member', async () => {
-  await dataOf(updateItem(editor.client, draft, { deadline: inDays(-2) }));
   await publish(editor, draft);
+  await dataOf(updateItem(editor.client, draft, { deadline: inDays(-2) }));
   const newcomer = await createMember();
 
   await publish(editor, draft);
@@ -132,11 +134,23 @@ test.each([
   [{ status: 'archived' }, 409, 'This item is archived. Restore it.'],
   [{ status: 'draft', description: '' }, 422, 'Add a description to publish.'],
   [{ status: 'draft', deadline: null }, 422, 'Add a deadline or a start date to publish.'],
+  [{ status: 'draft', links: [] }, 422, 'Add a link to publish.'],
+  [{ status: 'draft', deadline: inDays(-2) }, 422, OVER],
+  [{ status: 'draft', deadline: null, startDate: inDays(-9), endDate: inDays(-2) }, 422, OVER],
 ])('an item with %j gets %i and stays as it is', async (fields, status, error) => {
   const item = await insertItem(fields);
   expect(await publish(editor, item)).toEqual({ status, body: { error } });
   expect(await readItem(editor.client, item)).toEqual(item);
   expect(await countRows('notices')).toBe(0);
+});
+
+test.each([
+  ['closes today', { deadline: today }],
+  ['has started and has no end', { deadline: null, startDate: inDays(-9) }],
+  ['is rolling and has no dates', { deadline: null, rolling: true }],
+])('a draft that %s can be published', async (_name, fields) => {
+  const item = await insertItem({ ...fields, status: 'draft' });
+  expect((await publish(editor, item)).body.item).toMatchObject({ ...fields, status: 'published' });
 });
 
 test("it answers a browser's preflight, and takes only POST", async () => {

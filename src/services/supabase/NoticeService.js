@@ -1,3 +1,4 @@
+import { isText, orNull, shaped } from '../../domain/shapes';
 import { callAsMember } from './connection/api';
 
 const markRead = (memberId, match) =>
@@ -19,6 +20,12 @@ export const NoticeService = {
     ),
 
   countUnread: (memberId) => callAsMember(memberId, (client) => client.rpc('unread_notice_count')),
+
+  /** Gives `{ count, newestAt, first }` for what came after `after` and is worth an alert, or null. */
+  loadUnannounced: (memberId, after) =>
+    callAsMember(memberId, (client) => client.rpc('unannounced_notices', { p_after: after }), {
+      expect: orNull(shaped({ count: Number.isInteger, newestAt: isText })),
+    }),
 
   /** An item and a kind name one notice, and are all that a push carries. */
   markRead: (memberId, { opportunityId, kind }) =>

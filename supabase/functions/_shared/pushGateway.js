@@ -1,11 +1,15 @@
-const SEND_TIMEOUT_MS = 5000;
+const SEND_TIMEOUT_MS = 30_000;
+const FINAL_ANSWERS = { 400: 'refused', 410: 'gone' };
 
 const gatewayUrl = Deno.env.get('PUSH_GATEWAY_URL');
 const gatewaySecret = Deno.env.get('PUSH_GATEWAY_SECRET');
 
 export const hasGateway = Boolean(gatewayUrl);
 
-/** Resolves 'sent', or 'gone' when the token is dead. Rejects when the push should be tried again. */
+/**
+ * Resolves 'sent', 'refused' when this push can never go, or 'gone' when the token is dead.
+ * Rejects when the push should be tried again.
+ */
 export async function send(token, payload) {
   const response = await fetch(gatewayUrl, {
     method: 'POST',
@@ -19,7 +23,7 @@ export async function send(token, payload) {
   });
   // Reading to the end frees the connection for the next send.
   await response.arrayBuffer();
-  if (response.status === 410) return 'gone';
+  if (response.status in FINAL_ANSWERS) return FINAL_ANSWERS[response.status];
   if (!response.ok) throw new Error(`The gateway answered ${response.status}`);
   return 'sent';
 }

@@ -5,31 +5,47 @@ import { rpc } from '../_shared/project.js';
 import { hasGateway } from '../_shared/pushGateway.js';
 
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
+const BATCH_LIMIT = 1000;
 
-// By the name of the constraint that holds the rule.
-const RULE_MESSAGES = {
-  published_has_description: 'Add a description to publish.',
-  published_has_date: 'Add a deadline or a start date to publish.',
+const REFUSALS = {
+  description: { status: 422, message: 'Add a description to publish.' },
+  date: { status: 422, message: 'Add a deadline or a start date to publish.' },
+  link: { status: 422, message: 'Add a link to publish.' },
+  long_link: { status: 422, message: 'A link is too long. Shorten it to publish.' },
+  over: { status: 422, message: 'This item is already over. Change its dates to publish.' },
+  archived: { status: 409, message: 'This item is archived. Restore it.' },
+  gone: { status: 404, message: 'This item no longer exists.' },
 };
 
-async function readOpportunityId(request) {
-  const body = await request.json().catch(() => null);
-  if (typeof body?.opportunityId !== 'string' || !UUID.test(body.opportunityId)) {
-    throw new HttpError(400, 'Send JSON with the id of the item as opportunityId.');
+const isId = (value) => typeof value === 'string' && UUID.test(value);
+
+async function publish(ids) {
+  const { published, refused } = await rpc('publish_opportunities', {
+    p_ids: ids,
+    p_has_gateway: hasGateway,
+  });
+  if (published.length > 0) deliverInBackground();
+  const explain = (refusal) => ({ ...refusal, message: REFUSALS[refusal.reason].message });
+  return { published, refused: refused.map(explain) };
+}
+
+async function publishOne(id) {
+  if (!isId(id)) throw new HttpError(400, 'Send JSON with the id of the item as opportunityId.');
+  const { published, refused } = await publish([id]);
+  if (published.length > 0) return { item: published[0] };
+  const [{ reason, message }] = refused;
+  throw new HttpError(REFUSALS[reason].status, message);
+}
+
+function publishMany(ids) {
+  if (!Array.isArray(ids) || ids.length === 0 || ids.length > BATCH_LIMIT || !ids.every(isId)) {
+    throw new HttpError(400, `Send 1 to ${BATCH_LIMIT} ids of items as opportunityIds.`);
   }
-  return body.opportunityId;
+  return publish(ids);
 }
 
 servePost(async (request) => {
   await requireEditor(request);
-  const { item, brokenRule } = await rpc('publish_opportunity', {
-    p_id: await readOpportunityId(request),
-    p_with_push: hasGateway,
-  });
-  if (brokenRule) throw new HttpError(422, RULE_MESSAGES[brokenRule]);
-  if (!item) throw new HttpError(404, 'This item no longer exists.');
-  if (item.status === 'archived') throw new HttpError(409, 'This item is archived. Restore it.');
-
-  deliverInBackground();
-  return { item };
+  const body = await request.json().catch(() => null);
+  return body?.opportunityIds ? publishMany(body.opportunityIds) : publishOne(body?.opportunityId);
 });

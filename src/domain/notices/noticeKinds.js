@@ -1,0 +1,60 @@
+import { formatDay } from '../dates.js';
+import { countdown, describeDates, describeDeadline } from '../item/deadlines.js';
+import { capitalize } from '../text.js';
+
+/** The server reminds this many days before a deadline: private.reminder_lead_days. */
+export const REMINDER_LEAD_DAYS = 3;
+
+const describeNewItem = ({ item }, today) => ({
+  label: `New ${item.category}`,
+  icon: item.category,
+  tone: item.category,
+  detail: item.rolling ? 'Rolling' : (describeDeadline(item, today) ?? describeDates(item, today)),
+});
+
+function describeReminder({ item, deadline = item.deadline }, today) {
+  const reminder = { label: 'Deadline reminder', icon: 'reminder', tone: 'neutral' };
+  if (deadline !== item.deadline) {
+    return { ...reminder, detail: `Was due ${formatDay(deadline, today)}` };
+  }
+  const left = countdown(item, today);
+  if (!left) return { ...reminder, detail: describeDeadline(item, today) };
+  const tone = left.urgency === 'now' ? 'danger' : 'warning';
+  return { ...reminder, tone, detail: capitalize(left.label) };
+}
+
+function describeMove(from, to, today) {
+  if (!to) return `Was ${formatDay(from, today)}, now none`;
+  if (!from) return `Now set for ${formatDay(to, today)}`;
+  return `Moved from ${formatDay(from, today)} to ${formatDay(to, today)}`;
+}
+
+function describeChange({ deadline, previousDeadline, startDate, previousStartDate }, today) {
+  const [label, from, to] =
+    deadline || previousDeadline
+      ? ['Deadline changed', previousDeadline, deadline]
+      : ['Start date changed', previousStartDate, startDate];
+  const leavesLessTime = to && (!from || to < from);
+  const tone = leavesLessTime ? 'warning' : 'accent';
+  return { label, icon: 'dateMoved', tone, detail: describeMove(from, to, today) };
+}
+
+const describeWithdrawal = ({ item }) => ({
+  label: 'Withdrawn',
+  icon: 'withdrawn',
+  tone: 'neutral',
+  detail: item.status === 'archived' ? 'No longer on offer' : 'Since restored',
+});
+
+const KINDS = {
+  new_item: describeNewItem,
+  deadline_soon: describeReminder,
+  deadline_changed: describeChange,
+  withdrawn: describeWithdrawal,
+};
+
+// A newer server can send a kind that this app has never heard of.
+const UNKNOWN = { label: 'Update', icon: 'notices', tone: 'neutral' };
+
+/** Gives `{ label, icon, tone, detail }`. */
+export const describeNotice = (notice, today) => KINDS[notice.kind]?.(notice, today) ?? UNKNOWN;
