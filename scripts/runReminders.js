@@ -1,7 +1,6 @@
-import { existsSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { plural } from '../src/domain/text.js';
-import { startSupabase } from './lib/localSupabase.js';
+import { chosenProject } from './lib/chosenProject.js';
 import { runScript } from './lib/runScript.js';
 import { postToFunction } from './lib/supabaseClients.js';
 
@@ -10,24 +9,13 @@ const USAGE = `Runs the daily deadline reminders now. A second run reminds nobod
   SUPABASE_SECRET_KEY=… npm run reminders:run   on the project at EXPO_PUBLIC_SUPABASE_URL
   npm run reminders:run -- --demo               on the demo's local Supabase`;
 
-function projectFromSettings() {
-  // As in Expo: the environment wins, then the first file that sets a name.
-  for (const file of ['.env.local', '.env'].filter(existsSync)) process.loadEnvFile(file);
-  const url = process.env.EXPO_PUBLIC_SUPABASE_URL;
-  const secretKey = process.env.SUPABASE_SECRET_KEY;
-  if (!url || !secretKey) {
-    throw new Error(`Set EXPO_PUBLIC_SUPABASE_URL and SUPABASE_SECRET_KEY.\n\n${USAGE}`);
-  }
-  return { url, secretKey };
-}
-
 runScript(async () => {
   const { values } = parseArgs({
     options: { demo: { type: 'boolean' }, help: { type: 'boolean' } },
   });
   if (values.help) return console.log(USAGE);
 
-  const project = values.demo ? await startSupabase('demo') : projectFromSettings();
+  const project = await chosenProject(values, USAGE);
   const { status, body } = await postToFunction(project, 'deadline-reminders', {
     apikey: project.secretKey,
   });

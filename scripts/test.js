@@ -19,7 +19,11 @@ async function playwright(...projects) {
     ...withSupabase(instance),
     FOOTHOLD_CONFIRMING_SUPABASE: JSON.stringify(await startSupabase('confirming')),
     FOOTHOLD_BUILD: await exportApp('test', {
-      settings: { ...settingsFor(instance), ...fakePush },
+      settings: {
+        ...settingsFor(instance),
+        ...fakePush,
+        EXPO_PUBLIC_WEB_URL: 'https://foothold.example.org',
+      },
     }),
     FOOTHOLD_UNSET_BUILD: await exportApp('unset'),
     CHROME_PATH: await ensureBrowser(),
@@ -44,6 +48,7 @@ const STAGES = {
   screenshots: () => playwright('screenshots-*'),
   queue: () => jest(['unit'], { QUEUE_SCHEDULES: '10000' }, 'favoriteQueueModel'),
   bundles: () => jest(['bundles']),
+  toolchain: () => jest(['toolchain']),
 };
 
 async function runAll() {

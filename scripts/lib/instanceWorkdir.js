@@ -4,7 +4,7 @@ import { cpSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } fr
 import path from 'node:path';
 import { parse, stringify } from 'smol-toml';
 
-const NAMES = ['demo', 'test', 'confirming', 'bench'];
+export const INSTANCE_NAMES = ['demo', 'test', 'confirming', 'bench'];
 const COPIED = ['migrations', 'functions', 'templates'];
 // Below the range that systems hand out to outgoing connections.
 const FIRST_PORT = 24320;
@@ -13,13 +13,13 @@ const NO_LIMIT = 100_000;
 export const LOCAL_PUSH_SECRET = 'local-push-gateway';
 
 export function planInstance(name) {
-  if (!NAMES.includes(name))
-    throw new Error(`Unknown instance "${name}". Use ${NAMES.join(', ')}.`);
+  if (!INSTANCE_NAMES.includes(name))
+    throw new Error(`Unknown instance "${name}". Use ${INSTANCE_NAMES.join(', ')}.`);
   const offset = Number(process.env.FOOTHOLD_PORT_OFFSET ?? 0);
   if (!Number.isInteger(offset) || offset < 0 || offset > 8000) {
     throw new Error('FOOTHOLD_PORT_OFFSET must be a whole number from 0 to 8000.');
   }
-  const api = FIRST_PORT + offset + NAMES.indexOf(name) * 10;
+  const api = FIRST_PORT + offset + INSTANCE_NAMES.indexOf(name) * 10;
   const projectId = `foothold-${name}-${api}`;
   return {
     name,
@@ -36,7 +36,7 @@ function instanceConfig({ name, projectId, ports }) {
     project_id: projectId,
     api: { ...config.api, port: ports.api },
     db: { ...config.db, port: ports.db, shadow_port: ports.shadow },
-    inbucket: { enabled: true, port: ports.mail },
+    local_smtp: { enabled: true, port: ports.mail },
     studio: { enabled: false },
     // Under the other policy a worker ends with its reply, and background delivery with it.
     edge_runtime: { enabled: true, policy: 'per_worker', inspector_port: ports.inspector },

@@ -6,41 +6,57 @@ import { readFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import which from 'which';
 
-const INSTALL_HELP =
-  'The `supabase` command is not on your PATH. Install the Supabase CLI and Docker, then try again:\n' +
+/** The stock CLI that every config and command is checked against. */
+export const CLI_VERSION = '3.5.0';
+
+/** All that the tooling asks of the stock CLI. Each acts on the local stack alone. */
+export const COMMANDS = {
+  start: 'start',
+  stop: 'stop',
+  reset: 'db reset',
+  migrate: 'migration up --include-all',
+  status: 'status -o json',
+};
+
+const NEEDS =
+  `Foothold needs the Supabase CLI, version ${CLI_VERSION} or later, with Docker running:\n` +
   'https://supabase.com/docs/guides/local-development/cli/getting-started';
 
-// A real gateway or project named in the shell must not leak into a local instance.
-const WITHHELD = /^(PUSH_GATEWAY_|SUPABASE_PROJECT_ID$|NODE_OPTIONS$)/;
+// A real gateway or project named in the shell must not leak into a local instance, and the
+// experimental stack would pick its own ports.
+const WITHHELD = /^(PUSH_GATEWAY_|SUPABASE_(PROJECT_ID$|EXPERIMENTAL_STACK_)|NODE_OPTIONS$)/;
 
 async function run(args) {
   const command = await which('supabase', { nothrow: true });
-  if (!command) throw new Error(INSTALL_HELP);
+  if (!command) throw new Error(`The \`supabase\` command is not on your PATH. ${NEEDS}`);
   const env = Object.fromEntries(
     Object.entries(process.env).filter(([name]) => !WITHHELD.test(name)),
   );
-  const { stdout } = await promisify(execFile)(command, args, { env, maxBuffer: Infinity });
-  return stdout;
+  try {
+    return (await promisify(execFile)(command, args, { env, maxBuffer: Infinity })).stdout;
+  } catch ({ message, stdout = '' }) {
+    throw new Error(`${message}${stdout}\n${NEEDS}`);
+  }
 }
 
 /** The commands for the instance in `workdir`. */
 export async function openCli({ workdir, ports }) {
   const isLight = /--port\b/.test(await run(['--help']));
   const target = ['--workdir', workdir, ...(isLight ? ['--port', String(ports.api)] : [])];
-  const supabase = (...args) => run([...args, ...target]);
+  const supabase = (command) => run([...command.split(' '), ...target]);
 
   return {
     // How functions name this machine, and where a server must listen for them to reach it.
     hostName: isLight ? '127.0.0.1' : 'host.docker.internal',
     listenOn: !isLight && process.platform === 'linux' ? '0.0.0.0' : '127.0.0.1',
-    stop: () => supabase('stop'),
-    reset: () => supabase('db', 'reset', '--local'),
+    stop: () => supabase(COMMANDS.stop),
+    reset: () => supabase(COMMANDS.reset),
     async start() {
-      await supabase('start');
-      if (!isLight) await supabase('migration', 'up', '--local');
+      await supabase(COMMANDS.start);
+      if (!isLight) await supabase(COMMANDS.migrate);
     },
     async status() {
-      const status = JSON.parse(await supabase('status', '-o', 'json'));
+      const status = JSON.parse(await supabase(COMMANDS.status));
       return {
         url: status.API_URL,
         publishableKey: status.PUBLISHABLE_KEY ?? status.ANON_KEY,
@@ -48,7 +64,7 @@ export async function openCli({ workdir, ports }) {
         dbUrl: status.DB_URL,
         mailbox: isLight
           ? (await supabase('status')).match(/^Log.*?: (.+)$/m)[1]
-          : `http://127.0.0.1:${ports.mail}`,
+          : status.MAILPIT_URL,
       };
     },
   };
