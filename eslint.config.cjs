@@ -27,6 +27,12 @@ const SERVICE_PACKAGES = [
   '!expo-status-bar',
 ];
 
+const INTERRUPTIBLE_RENDERING = {
+  name: 'react',
+  importNames: ['startTransition', 'useDeferredValue', 'useTransition'],
+  message: 'FlashList changes its own state while rendering, so a discarded render crashes it.',
+};
+
 module.exports = defineConfig([
   { ignores: ['**/.cache', '**/.expo', 'dist', 'screenshots', 'supabase/.temp', '**/index.ts'] },
   expo,
@@ -46,7 +52,10 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: [{ group: SERVICE_PACKAGES, message: 'Reach it through src/services.' }] },
+        {
+          paths: [INTERRUPTIBLE_RENDERING],
+          patterns: [{ group: SERVICE_PACKAGES, message: 'Reach it through src/services.' }],
+        },
       ],
     },
   },

@@ -1,5 +1,6 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const { getTransformOptions } = require('./scripts/lib/metroTransform.cjs');
 const { publicSettings } = require('./scripts/lib/publicSettings.cjs');
 
 const settings = publicSettings(process.env);
@@ -8,11 +9,7 @@ const config = getDefaultConfig(__dirname);
 // Settings are inlined into modules, and Metro would otherwise keep the old values.
 config.cacheVersion = JSON.stringify(settings);
 
-// React Native's own defaults in place of Expo's: a module runs when it is first used, so the
-// start pays only for the first screen, and the bytecode is smaller.
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: false, inlineRequires: true },
-});
+config.transformer.getTransformOptions = getTransformOptions;
 
 // Browsers get no push, so the demo and the browser tests swap in the fake device.
 if (settings.EXPO_PUBLIC_FAKE_PUSH_URL) {
