@@ -10,6 +10,10 @@ const withKey = (publishableKey) => ({
   NODE_ENV: 'production',
 });
 
+const SCREENS = readdirSync('src/screens', { recursive: true })
+  .filter((file) => file.endsWith('.js'))
+  .map((file) => `/src/screens/${file}`);
+
 const sourcesOf = (folder) =>
   readdirSync(folder, { recursive: true })
     .filter((file) => file.endsWith('.map'))
@@ -25,9 +29,7 @@ test.each(['ios', 'android', 'web'])(
       flags: ['--source-maps', '--no-bytecode'],
     });
     const own = sourcesOf(folder).filter((source) => !source.includes('node_modules'));
-    expect(own).toEqual(
-      expect.arrayContaining(readdirSync('src/screens').map((file) => `/src/screens/${file}`)),
-    );
+    expect(own).toEqual(expect.arrayContaining(SCREENS));
     expect(own.filter((source) => /^\/(dev|tests|scripts)\//.test(source))).toEqual([]);
   },
   BUILD_LIMIT_MS,
@@ -49,4 +51,18 @@ test('a secret key stops the build', () => {
   );
   expect(stderr).toContain('holds a secret key');
   expect(status).not.toBe(0);
+});
+
+test.each([
+  [withKey('sb_secret_abc'), 'holds a secret key'],
+  [withKey(' '), 'EXPO_PUBLIC_SUPABASE_PUBLISHABLE_KEY'],
+  [{ ...withKey('public'), EXPO_PUBLIC_WEB_URL: 'example.org' }, 'starting with https://'],
+  [{ ...withKey('public'), EXPO_PUBLIC_WEB_URL: 'https://example.org/app' }, 'root of a domain'],
+])('build:web refuses the settings %j, and says why', (settings, words) => {
+  const { status, stderr } = spawnSync(process.execPath, ['scripts/buildWeb.js'], {
+    env: { ...process.env, ...settings },
+    encoding: 'utf8',
+  });
+  expect(stderr).toContain(words);
+  expect(status).toBe(1);
 });
