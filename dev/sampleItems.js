@@ -25,6 +25,7 @@ export function sampleItems(today) {
       startDate: dayAt(days.start),
       endDate: dayAt(days.end),
       deadline: dayAt(days.deadline),
+      rolling: sample.rolling ?? false,
       status,
       publishedAt: status === 'draft' ? null : postedAt,
       updatedAt: postedAt,

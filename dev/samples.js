@@ -237,6 +237,7 @@ export const SAMPLES = [
     description:
       'Work with blind and low-vision testers to redesign a banking app. We review portfolios as they arrive and close the role once it is filled. Coursework counts as a portfolio.',
     days: { start: 60, end: 150 },
+    rolling: true,
     links: ['Apply'],
   },
   {
@@ -254,7 +255,8 @@ export const SAMPLES = [
     organizer: 'Bitwise Schools Network',
     description:
       'Sixty graded problems with video walk-throughs, from sorting to segment trees. Study at your own pace, and bring questions to the Saturday clinic.',
-    days: { start: -6 },
+    days: {},
+    rolling: true,
     links: ['Start learning'],
   },
   {

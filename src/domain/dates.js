@@ -27,6 +27,7 @@ export const shiftDay = (day, days) => toDay(addDays(parseISO(day), days));
 export const daysBetween = (from, to) => differenceInCalendarDays(parseISO(to), parseISO(from));
 export const daysSinceMonday = (day) => (parseISO(day).getDay() + 6) % 7;
 export const isDay = (text) => /^[12]\d{3}-\d{2}-\d{2}$/.test(text) && isValid(parseISO(text));
+export const isInstant = (text) => typeof text === 'string' && Date.parse(text) > 0;
 
 export const yearOf = (day) => day.slice(0, 4);
 export const dateOf = (day) => Number(day.slice(8));
@@ -46,4 +47,13 @@ export function formatDayRange(start, end, today) {
   if (yearOf(start) !== yearOf(end)) return `${formatFullDay(start)} – ${formatFullDay(end)}`;
   if (inSameMonth(start, end)) return `${dateOf(start)}–${formatDay(end, today)}`;
   return `${dateAndMonth(start)} – ${formatDay(end, today)}`;
+}
+
+/** "today at 09:05", "yesterday at 21:30" or "3 days ago", by the device's clock. */
+export function describeMoment(instant, today) {
+  const moment = new Date(instant);
+  const days = daysBetween(toDay(moment), today);
+  if (days > 1) return `${days} days ago`;
+  const time = formatISO(moment, { representation: 'time' }).slice(0, 5);
+  return `${days === 1 ? 'yesterday' : 'today'} at ${time}`;
 }

@@ -1,45 +1,69 @@
 import { useCallback } from 'react';
 import { AlertsSetupCard } from '../components/account/alerts/AlertsSetupCard';
+import { CacheNote } from '../components/feed/CacheNote';
+import { emptyFeed, isFiltered, NO_MATCH } from '../components/feed/emptyFeed';
 import { FeedCard } from '../components/feed/FeedCard';
-import { FeedHeader } from '../components/feed/FeedHeader';
-import { ListView } from '../components/ui/layout/ListView';
+import { FeedFilters } from '../components/feed/FeedFilters';
 import { RefreshButton } from '../components/ui/controls/RefreshButton';
+import { StateMessage } from '../components/ui/feedback/StateMessage';
+import { ListView } from '../components/ui/layout/ListView';
 import { Screen } from '../components/ui/layout/Screen';
+import { ScreenTitle } from '../components/ui/layout/ScreenTitle';
+import { RELATED } from '../domain/feed/feedRows';
+import { isNew } from '../domain/feed/newItems';
 import { useOpenItem } from '../hooks/useOpenItem';
-import { useFeedFilters } from '../state/app/filters';
+import { useFeedCriteria } from '../state/app/filters';
+import { useLastVisit } from '../state/feed/lastVisit';
 import { useFeed } from '../state/feed/useFeed';
 
-const NO_ITEMS = {
-  icon: 'telescope-outline',
-  title: 'No opportunities yet',
-  message: 'Courses, grants and more appear here as soon as editors publish them.',
-};
-
-const NO_MATCH = {
-  icon: 'search',
-  title: 'Nothing matches',
-  message: 'Try a shorter word or another category.',
-  action: { label: 'Clear filters', onPress: () => useFeedFilters.getState().clear() },
-};
-
 export function FeedScreen() {
-  const feed = useFeed();
+  const criteria = useFeedCriteria();
+  const feed = useFeed(criteria);
+  const lastVisit = useLastVisit();
   const openItem = useOpenItem();
-  const filtered = Boolean(feed.category || feed.search);
+  const { today, view, search, category, organizer } = criteria;
 
-  const renderRow = useCallback((item) => <FeedCard item={item} onOpen={openItem} />, [openItem]);
+  const renderRow = useCallback(
+    (item) => (
+      <FeedCard
+        item={item}
+        onOpen={openItem}
+        day={view === 'starting' ? item.startDate : undefined}
+        search={search}
+        isNew={isNew(item, lastVisit, today)}
+      />
+    ),
+    [openItem, view, search, lastVisit, today],
+  );
+
+  // Search results are read from the top; any other list seems complete only at its end.
+  const cacheNote = feed.partial && (feed.loaded || feed.rows.length > 0) && (
+    <CacheNote searched={search !== ''} />
+  );
+  const onlyRelated = feed.loaded && feed.rows[0]?.heading === RELATED;
 
   return (
-    <Screen>
-      <FeedHeader>
+    <Screen wide>
+      <ScreenTitle title="Foothold">
         <RefreshButton onRefresh={feed.refresh} />
-      </FeedHeader>
+      </ScreenTitle>
+      <FeedFilters />
       <ListView
         list={feed}
-        subject={`${feed.category} ${feed.search}`}
-        header={!filtered && <AlertsSetupCard />}
+        subject={[view, category, organizer, search].join()}
+        columns={2}
+        header={
+          <>
+            {view === 'closing' && !isFiltered(criteria) && <AlertsSetupCard />}
+            {search !== '' && cacheNote}
+            {onlyRelated && (
+              <StateMessage compact {...NO_MATCH} message="No title has those exact words." />
+            )}
+          </>
+        }
+        footer={search === '' && cacheNote}
         renderRow={renderRow}
-        empty={filtered ? NO_MATCH : NO_ITEMS}
+        empty={emptyFeed(criteria)}
       />
     </Screen>
   );

@@ -39,7 +39,8 @@ begin
 end;
 $$;
 
--- Publishing needs a deadline or a start date, so a rolling item with neither is given one.
+-- Publishing needs a deadline or a start date, so a rolling item with neither is given the day
+-- it was published, or its end date if that is earlier.
 create function private.fill_start_date() returns trigger
 language plpgsql set search_path = '' as $$
 begin
@@ -48,7 +49,9 @@ begin
   end if;
   new.start_is_stand_in := new.rolling and new.status <> 'draft' and new.start_date is null;
   if new.start_is_stand_in then
-    new.start_date := coalesce(old.published_at, new.published_at, now()) at time zone 'utc';
+    new.start_date := least(
+      coalesce(old.published_at, new.published_at, now()) at time zone 'utc', new.end_date
+    );
   end if;
   return new;
 end;

@@ -40,6 +40,7 @@ test('an Item carries every field and its links in order', async () => {
     startDate: '2027-03-09',
     endDate: '2027-03-11',
     deadline: '2027-01-17',
+    rolling: false,
     status: 'published',
     publishedAt: '2027-01-01T10:00:00.123456+00:00',
     updatedAt: '2027-01-02T10:00:00.654321+00:00',

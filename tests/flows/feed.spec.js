@@ -107,7 +107,7 @@ for (const [timezoneId, now] of [
       await insertItem({ deadline: '2027-01-17' });
       await page.clock.install({ time: now });
       await app.open();
-      await app.sees('Apply by 17 Jan');
+      await expect(page.getByTestId('card')).toContainText(/Jan\s*17/i);
       await app.sees('closes in 10 days');
     });
   });

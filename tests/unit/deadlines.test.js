@@ -53,7 +53,8 @@ test.each([
 });
 
 test.each([
-  [{ startDate: '2027-01-05' }, null, true],
+  [{ startDate: '2027-01-05' }, null, false],
+  [{ rolling: true }, null, false],
   [{ startDate: '2027-01-05', endDate: '2027-01-06' }, '2027-01-06', true],
   [{ startDate: '2027-01-05', endDate: TODAY }, null, false],
   [{ deadline: '2027-01-01', startDate: '2027-03-01' }, '2027-01-01', true],

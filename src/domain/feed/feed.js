@@ -1,17 +1,39 @@
-import { titleMatcher } from './search.js';
-import { cleanLine, countCharacters } from '../text.js';
+// The twin of feed_page in the migrations: the same items in the same order, from the device's cache.
+// Criteria are `{ today, view, category, organizer, search }`, of which only `today` is needed.
+import { isOver } from '../item/deadlines.js';
+import { cleanLine, countCharacters, lengthError } from '../text.js';
+import { relatedMatcher } from './related.js';
+import { organizerMatcher, titleMatcher } from './search.js';
 
 export const PAGE_SIZE = 20;
+export const MAX_SEARCH_LENGTH = 140;
 const MIN_SEARCH_LENGTH = 2;
 const NO_DEADLINE = '9999-12-31';
 
 export const compareText = (a, b) => (a < b ? -1 : Number(a > b));
 
-/** The server's order, so that cached items can be placed among fetched ones. */
+const newestFirst = (a, b) => compareText(b.publishedAt, a.publishedAt) || compareText(a.id, b.id);
+
+/** The nearest deadline first, and items without one last. */
 export const compareItems = (a, b) =>
-  compareText(a.deadline ?? NO_DEADLINE, b.deadline ?? NO_DEADLINE) ||
-  compareText(b.publishedAt, a.publishedAt) ||
-  compareText(a.id, b.id);
+  compareText(a.deadline ?? NO_DEADLINE, b.deadline ?? NO_DEADLINE) || newestFirst(a, b);
+
+const VIEW_RULES = {
+  closing: {
+    lists: (item, today) => (item.deadline ?? NO_DEADLINE) >= today,
+    compare: compareItems,
+  },
+  newest: {
+    lists: (item, today) => !isOver(item, today),
+    compare: newestFirst,
+  },
+  starting: {
+    lists: (item, today) => (item.startDate ?? '') >= today && !isOver(item, today),
+    compare: (a, b) => compareText(a.startDate, b.startDate) || newestFirst(a, b),
+  },
+};
+
+export const VIEWS = Object.keys(VIEW_RULES);
 
 /** What typed text searches for: nothing until it has two characters. */
 export function searchTerm(typed) {
@@ -19,32 +41,48 @@ export function searchTerm(typed) {
   return countCharacters(term) < MIN_SEARCH_LENGTH ? '' : term;
 }
 
-function matcher({ today, category, search }) {
+export const searchError = (search) => lengthError(search, { max: MAX_SEARCH_LENGTH });
+
+/** The items that the criteria list: title matches first, then related ones. */
+export function selectFeed(items, { today, view = 'closing', category, organizer, search }) {
+  if (searchError(search)) return [];
+  const { lists, compare } = VIEW_RULES[view];
   const matchesTitle = titleMatcher(search);
-  return (item) =>
-    (item.deadline ?? NO_DEADLINE) >= today &&
-    (!category || item.category === category) &&
-    matchesTitle(item);
+  const isRelated = relatedMatcher(search);
+  const matchesOrganizer = organizer && organizerMatcher(organizer);
+
+  const listed = items.filter(
+    (item) =>
+      (!category || item.category === category) &&
+      lists(item, today) &&
+      (!organizer || (matchesOrganizer(item) && !isOver(item, today))),
+  );
+  const related = listed.filter(
+    (item) => !matchesTitle(item) && !isOver(item, today) && isRelated(item),
+  );
+  return [...listed.filter(matchesTitle).sort(compare), ...related.sort(compare)];
 }
 
-export const selectFeed = (items, filters) => items.filter(matcher(filters)).sort(compareItems);
+/** Gives the comparison behind selectFeed's order, for two items that it lists. */
+export function feedOrder({ view = 'closing', search }) {
+  const matchesTitle = titleMatcher(search);
+  return (a, b) => matchesTitle(b) - matchesTitle(a) || VIEW_RULES[view].compare(a, b);
+}
 
 /** An item edited between two pages comes twice; its later version takes its first place. */
 export const uniqueById = (rows) => [...new Map(rows.map((row) => [row.id, row])).values()];
 
 export const nextCursor = (page) => (page.length < PAGE_SIZE ? undefined : page.at(-1));
 
-/**
- * Puts a fetched page at the front of the cached items. A cached item that belongs
- * within the page but is not on it was withdrawn or changed, so it goes.
- */
-export function mergePage(cached, page, filters, after) {
-  const matches = matcher(filters);
+/** The cached items that belong within a fetched page but are not on it: withdrawn, or changed. */
+export function missingFromPage(cached, page, criteria, after) {
+  const order = feedOrder(criteria);
   const last = nextCursor(page);
   const fetched = new Set(page.map((item) => item.id));
-  const belongsOnPage = (item) =>
-    (!after || compareItems(item, after) > 0) &&
-    (!last || compareItems(item, last) <= 0) &&
-    matches(item);
-  return [...page, ...cached.filter((item) => !fetched.has(item.id) && !belongsOnPage(item))];
+  return selectFeed(cached, criteria).filter(
+    (item) =>
+      !fetched.has(item.id) &&
+      (!after || order(item, after) > 0) &&
+      (!last || order(item, last) <= 0),
+  );
 }

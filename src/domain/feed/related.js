@@ -1,5 +1,5 @@
 // The twin of private.word_pattern in the migrations. Change both, or offline search will disagree.
-import { foldText } from './search.js';
+import { foldItem, foldText } from './search.js';
 
 const SIGNS = ' -/:-@\\[-`{-~\u00a1-\u00bf\u060c\u061b\u061f\u0964\u2000-\u2bff\u{1f000}-\u{1faff}';
 // Thai, Lao, Tibetan, Burmese, Khmer, Chinese and Japanese put no spaces between words.
@@ -16,6 +16,7 @@ function wordPattern(word) {
 
 /** Patterns over folded text: one for each typed word, and one for the words run together. */
 export function searchPatterns(search) {
+  if (!search) return null;
   const words = foldText(search).replaceAll('-', '').split(' ').filter(Boolean);
   if (words.length === 0) return null;
   return { words: words.map(wordPattern), together: wordPattern(words.join('')) };
@@ -26,8 +27,9 @@ export function relatedMatcher(search) {
   const patterns = searchPatterns(search);
   return (item) => {
     if (!patterns) return false;
+    const { title, organizer } = foldItem(item);
     // Folding leaves no backtick, so no match runs from the title on into the organizer.
-    const text = `${foldText(item.title)}\`${foldText(item.organizer ?? '')}`;
+    const text = `${title}\`${organizer}`;
     const isFound = (pattern) => text.search(pattern) >= 0;
     return patterns.words.every(isFound) || isFound(patterns.together);
   };

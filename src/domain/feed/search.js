@@ -41,8 +41,25 @@ export const foldText = (text) =>
     .trim()
     .normalize('NFC');
 
+// Every search reads every cached item, and an item never changes in place.
+const foldedItems = new WeakMap();
+
+export function foldItem(item) {
+  if (!foldedItems.has(item))
+    foldedItems.set(item, {
+      title: foldText(item.title),
+      organizer: foldText(item.organizer ?? ''),
+    });
+  return foldedItems.get(item);
+}
+
 /** Gives a test of whether an item's title holds `search`. An empty search matches every item. */
 export function titleMatcher(search) {
   const folded = search && foldText(search);
-  return (item) => !folded || foldText(item.title).includes(folded);
+  return (item) => !folded || foldItem(item).title.includes(folded);
+}
+
+export function organizerMatcher(organizer) {
+  const folded = foldText(organizer);
+  return (item) => foldItem(item).organizer === folded;
 }

@@ -1,13 +1,16 @@
 import debounce from 'lodash.debounce';
-import { useMemo } from 'react';
 import { create } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { searchTerm } from '../../domain/feed/feed';
 import { useToday } from './device';
 
 const SEARCH_DELAY_MS = 300;
 
-/** A list's chosen chip and search field. `typed` follows the keys; `search` follows after a pause. */
-function createFilters(firstChip) {
+/**
+ * A list's chosen chip and search field. `typed` follows the keys; `search` follows after a pause.
+ * `clear` also puts back `otherFilters`, and leaves `settings` as they are.
+ */
+function createFilters(firstChip, { otherFilters, settings } = {}) {
   return create((set) => {
     const searchSoon = debounce((search) => set({ search }), SEARCH_DELAY_MS);
     function type(typed) {
@@ -16,32 +19,47 @@ function createFilters(firstChip) {
       if (!typed) searchSoon.flush();
     }
     return {
+      ...settings,
+      ...otherFilters,
       chip: firstChip,
       typed: '',
       search: '',
       type,
       choose: (chip) => set({ chip }),
       clear() {
-        set({ chip: firstChip });
+        set({ ...otherFilters, chip: firstChip });
         type('');
       },
     };
   });
 }
 
-export const useFeedFilters = createFilters(null);
+export const useFeedFilters = createFilters(null, {
+  otherFilters: { organizer: null },
+  settings: { view: 'closing' },
+});
 export const useEditorFilters = createFilters('draft');
 
-/** Narrows the feed to one organizer's open items. The caller then goes to the Feed tab. */
+export const chooseView = (view) => useFeedFilters.setState({ view });
+
+/** Narrows the feed to all of one organizer's open items. The caller then goes to the Feed tab. */
 export function showOrganizer(organizer) {
   useFeedFilters.getState().clear();
-  useFeedFilters.setState({ organizer });
+  useFeedFilters.setState({ organizer, view: 'closing' });
 }
+
+export const showAllOrganizers = () => useFeedFilters.setState({ organizer: null });
 
 /** What the feed is asked for. */
 export function useFeedCriteria() {
   const today = useToday();
-  const category = useFeedFilters((state) => state.chip);
-  const search = useFeedFilters((state) => state.search);
-  return useMemo(() => ({ today, category, search }), [today, category, search]);
+  return useFeedFilters(
+    useShallow(({ view, chip, organizer, search }) => ({
+      today,
+      view,
+      category: chip,
+      organizer,
+      search,
+    })),
+  );
 }

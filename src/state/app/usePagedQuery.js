@@ -1,4 +1,4 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { noop, useInfiniteQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useState } from 'react';
 import { nextCursor, uniqueById } from '../../domain/feed/feed';
 import { queryClient } from './queryClient';
@@ -7,27 +7,28 @@ import { queryClient } from './queryClient';
 const LOOKAHEAD = 10;
 const NO_ROWS = [];
 const flatten = ({ pages }) => uniqueById(pages.flat());
-const firstPageOnly = (data) => data && { pages: data.pages.slice(0, 1), pageParams: [null] };
 
 /** A list paged by cursor, in the shape that ListView draws. `loadPage` gets the last row so far. */
 export function usePagedQuery(queryKey, loadPage) {
-  const query = useInfiniteQuery({
+  const options = {
     queryKey,
     queryFn: ({ pageParam, signal }) => loadPage(pageParam, signal),
     initialPageParam: null,
     getNextPageParam: nextCursor,
-    select: flatten,
-  });
+  };
+  const query = useInfiniteQuery({ ...options, select: flatten });
   const { isFetching, hasNextPage, isFetchNextPageError, fetchNextPage } = query;
   const rows = query.data ?? NO_ROWS;
 
   // How far down the reader is, in coarse steps so that scrolling seldom renders.
-  const [rowsWanted, setRowsWanted] = useState(0);
+  const [rowsWanted, setRowsWanted] = useState(LOOKAHEAD);
   const noteLastSeen = useCallback(
     (index) => setRowsWanted(Math.ceil((index + 1) / LOOKAHEAD) * LOOKAHEAD),
     [],
   );
-  const needsMore = rowsWanted >= rows.length && hasNextPage && !isFetching && !query.isError;
+  // Only a failed page stops paging, since only that puts Retry at the end of the list.
+  const needsMore =
+    rowsWanted >= rows.length && hasNextPage && !isFetching && !isFetchNextPageError;
   useEffect(() => {
     if (needsMore) fetchNextPage({ cancelRefetch: false });
   }, [needsMore, rows, fetchNextPage]);
@@ -38,13 +39,15 @@ export function usePagedQuery(queryKey, loadPage) {
     noteLastSeen,
     loaded: query.data !== undefined,
     failed: query.isError && !isFetching && !isFetchNextPageError,
+    error: query.error,
     hasMore: hasNextPage,
     loadingMore: query.isFetchingNextPage,
     moreFailed: isFetchNextPageError && !isFetching,
     loadMore: () => fetchNextPage(),
-    refresh() {
-      queryClient.setQueryData(queryKey, firstPageOnly);
-      return query.refetch();
+    /** Starts again from the first page. If that fails, `failed` says so and the pages stay. */
+    async refresh() {
+      await queryClient.cancelQueries({ queryKey, exact: true });
+      await queryClient.infiniteQuery({ ...options, pages: 1, staleTime: 0 }).catch(noop);
     },
   };
 }

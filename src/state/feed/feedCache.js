@@ -1,46 +1,87 @@
-// Every published item seen lately, whatever chip or search brought it. All of it is
-// public, so it belongs to the device and not to an account.
+// Every published item seen lately, whatever view, chip or search brought it. The feed draws its
+// rows from here alone, so what one list learns shows in all. All of it is public, so it belongs
+// to the device and not to an account.
 import debounce from 'lodash.debounce';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { create } from 'zustand';
+import { isInstant } from '../../domain/dates';
+import { missingFromPage, PAGE_SIZE, selectFeed, uniqueById, VIEWS } from '../../domain/feed/feed';
 import { CACHE_BYTES, takeWithin } from '../../domain/storage/cacheBudget';
-import { mergePage, selectFeed, uniqueById } from '../../domain/feed/feed';
 import { isItemList } from '../../domain/storage/storedShapes';
 import { DiskService } from '../../services/device/DiskService';
 import { useDevice } from '../app/device';
+import { announceItems, onItemChanges } from '../app/itemChanges';
+import { queryClient } from '../app/queryClient';
+import { restoreLastVisit } from './lastVisit';
 
-const MAX_IN_MEMORY = 2000;
-const TOP_OF_FEED = 60;
 const STORE_EVERY_MS = 1000;
 
-/** `items` runs from the most recently fetched. */
-export const useFeedCache = create(() => ({ items: [] }));
+/** `items` runs from the most recently fetched; `fetchedAt` is when the last page came. */
+export const useFeedCache = create(() => ({ items: [], fetchedAt: null }));
+
+export const feedKey = (...parts) => ['feed', ...parts];
+
+/** Makes the lists that are not in sight ask the server again when they next are. */
+export const doubtOtherLists = () =>
+  queryClient.invalidateQueries({ queryKey: feedKey(), type: 'inactive', refetchType: 'none' });
 
 function store() {
-  const { items } = useFeedCache.getState();
-  // The next start shows the top of the feed, so that is the last thing to be dropped.
-  const top = selectFeed(items, { today: useDevice.getState().today }).slice(0, TOP_OF_FEED);
-  DiskService.device.cache({ feed: takeWithin(uniqueById([...top, ...items]), CACHE_BYTES.feed) });
+  const { items, fetchedAt } = useFeedCache.getState();
+  const { today } = useDevice.getState();
+  // The next start shows the top of a view, so those are the last to be dropped.
+  const tops = VIEWS.flatMap((view) => selectFeed(items, { today, view }).slice(0, 2 * PAGE_SIZE));
+  DiskService.device.cache({
+    feed: takeWithin(uniqueById([...tops, ...items]), CACHE_BYTES.feed),
+    feedFetchedAt: fetchedAt,
+  });
 }
 
 const storeSoon = debounce(store, STORE_EVERY_MS, { leading: true });
 
-function change(update) {
-  useFeedCache.setState(({ items }) => ({ items: update(items).slice(0, MAX_IN_MEMORY) }));
-  storeSoon();
-}
-
 export const storeFeedCacheNow = () => storeSoon.flush();
 
 export async function restoreFeedCache() {
-  useFeedCache.setState({ items: (await DiskService.device.read('feed', isItemList)) ?? [] });
+  const [items = [], fetchedAt = null] = await Promise.all([
+    DiskService.device.read('feed', isItemList),
+    DiskService.device.read('feedFetchedAt', isInstant),
+    restoreLastVisit(),
+  ]);
+  useFeedCache.setState({ items, fetchedAt });
 }
 
-export const cachePage = (page, filters, after) =>
-  change((items) => mergePage(items, page, filters, after));
+const heldById = () => new Map(useFeedCache.getState().items.map((item) => [item.id, item]));
 
-/** Records what became of one item; null if it is gone. */
-export const cacheItem = (id, item) =>
-  change((items) => {
-    const others = items.filter((other) => other.id !== id);
-    return item?.status === 'published' ? [item, ...others] : others;
+export function cachePage(page, criteria, after) {
+  const held = heldById();
+  const missing = missingFromPage([...held.values()], page, criteria, after);
+  // An unchanged item stays the same object, so that its card is not drawn again.
+  const fetched = page.map((item) => replaceEqualDeep(held.get(item.id), item));
+  [...missing, ...page].forEach(({ id }) => held.delete(id));
+
+  useFeedCache.setState({
+    items: [...fetched, ...held.values()],
+    fetchedAt: new Date().toISOString(),
   });
+  storeSoon();
+  // What is missing here may only have moved, and still belong in another list.
+  if (missing.length > 0) doubtOtherLists();
+  announceItems(fetched.map((item) => ({ id: item.id, item })));
+}
+
+onItemChanges((changes) => {
+  const held = heldById();
+  const isNews = ({ id, item }) =>
+    item?.status === 'published' ? item.updatedAt > (held.get(id)?.updatedAt ?? '') : held.has(id);
+  const news = changes.filter(isNews);
+  if (news.length === 0) return;
+
+  // A held item that moved or went leaves its page short.
+  if (news.some(({ id }) => held.has(id))) queryClient.invalidateQueries({ queryKey: feedKey() });
+  news.forEach(({ id, item }) =>
+    item?.status === 'published' ? held.set(id, item) : held.delete(id),
+  );
+  useFeedCache.setState({ items: [...held.values()] });
+  storeSoon();
+});
+
+export const cacheItem = (id, item) => announceItems([{ id, item }]);

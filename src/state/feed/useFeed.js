@@ -1,40 +1,73 @@
-import { useMemo } from 'react';
-import { compareItems, selectFeed, uniqueById } from '../../domain/feed/feed';
+import { useMemo, useState } from 'react';
+import { feedOrder, PAGE_SIZE, searchError, selectFeed } from '../../domain/feed/feed';
+import { withHeadings } from '../../domain/feed/feedRows';
 import { OpportunityService } from '../../services/supabase/OpportunityService';
 import { useOnline } from '../app/device';
-import { cachePage, useFeedCache } from './feedCache';
-import { useFeedCriteria } from '../app/filters';
 import { usePagedQuery } from '../app/usePagedQuery';
+import { cachePage, doubtOtherLists, feedKey, useFeedCache } from './feedCache';
+import { reloadNewCount } from './useNewCount';
+
+async function loadPage(criteria, after, signal) {
+  if (searchError(criteria.search)) return [];
+  const page = await OpportunityService.loadFeedPage(criteria, after);
+  if (!signal.aborted) cachePage(page, criteria, after);
+  return page;
+}
 
 /**
- * The feed's rows: what the server has answered, continued by the cache. Until it answers,
- * and offline, that is everything cached; afterwards only enough to keep the reader's place.
+ * The furthest item that the server has sent for these criteria. A reload brings as many pages as
+ * before, so with new items above they end earlier, perhaps above the reader.
  */
-export function useFeed() {
+function useFurthest(lastFetched, criteria) {
+  const [furthest, setFurthest] = useState(null);
+  if (!lastFetched) return null;
+  if (furthest?.criteria === criteria && feedOrder(criteria)(furthest.item, lastFetched) >= 0)
+    return furthest.item;
+  setFurthest({ criteria, item: lastFetched });
+  return lastFetched;
+}
+
+function countUpTo(items, last, criteria) {
+  const order = feedOrder(criteria);
+  const beyond = items.findIndex((item) => order(item, last) > 0);
+  return beyond < 0 ? items.length : beyond;
+}
+
+/**
+ * The feed as ListView draws it. Pages go into the cache, and the rows come out of it: as far as
+ * the server has confirmed them, or, until it answers and offline, as far as the reader scrolls.
+ * `partial` says that the server may have more and cannot be asked.
+ */
+export function useFeed(criteria) {
   const online = useOnline();
-  const cached = useFeedCache((state) => state.items);
-  const filters = useFeedCriteria();
+  const cached = useFeedCache((cache) => cache.items);
+  const pages = usePagedQuery(feedKey('pages', criteria), (after, signal) =>
+    loadPage(criteria, after, signal),
+  );
+  const { loaded, failed, hasMore, rowsWanted } = pages;
 
-  const list = usePagedQuery(['feed', filters], async (after, signal) => {
-    const page = await OpportunityService.loadFeedPage(filters, after);
-    if (!signal.aborted) cachePage(page, filters, after);
-    return page;
-  });
+  const items = useMemo(() => selectFeed(cached, criteria), [cached, criteria]);
+  const furthest = useFurthest(pages.rows.at(-1), criteria);
+  const confirmed = furthest ? countUpTo(items, furthest, criteria) : 0;
+  const awaitsPages = loaded && online && hasMore;
+  const wanted = Math.max(confirmed, awaitsPages ? rowsWanted : rowsWanted + PAGE_SIZE);
+  const shown = Math.min(wanted, items.length);
+  const rows = useMemo(
+    () => withHeadings(items.slice(0, shown), criteria),
+    [items, shown, criteria],
+  );
 
-  const { rows: fetched, loaded, hasMore } = list;
-  const wanted = loaded && online ? Math.max(list.rowsWanted, fetched.length) : Infinity;
-  const complete = loaded && online && (!hasMore || wanted === fetched.length);
-
-  const fromCache = useMemo(() => {
-    if (complete) return null;
-    const matching = selectFeed(cached, filters);
-    const last = online && fetched.at(-1);
-    if (!last) return matching;
-    const further = matching.filter((item) => compareItems(item, last) > 0);
-    return uniqueById([...fetched, ...further]).slice(0, wanted);
-  }, [cached, complete, fetched, filters, online, wanted]);
-
-  // Offline, the cache's answer is the answer, even when that is "Nothing matches".
-  const answered = loaded || (!online && cached.length > 0);
-  return { ...list, rows: fromCache ?? fetched, loaded: answered, ...filters };
+  return {
+    ...pages,
+    rows,
+    // Offline, the cache's answer is the answer, even when that is "Nothing matches".
+    loaded: (loaded && (shown > 0 || !hasMore)) || (!online && cached.length > 0),
+    moreFailed: pages.moreFailed && online,
+    partial: loaded ? hasMore && !online : failed || !online,
+    refresh() {
+      doubtOtherLists();
+      reloadNewCount();
+      return pages.refresh();
+    },
+  };
 }
