@@ -44,7 +44,7 @@ const STAGES = {
     };
     await jest(['ios', 'android'], env, '--runInBand');
   },
-  flows: () => playwright('flows', 'tours'),
+  flows: () => playwright('flows', 'slow', 'tours'),
   screenshots: () => playwright('screenshots-*'),
   queue: () => jest(['unit'], { QUEUE_SCHEDULES: '10000' }, 'favoriteQueueModel'),
   bundles: () => jest(['bundles']),

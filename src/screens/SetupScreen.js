@@ -12,7 +12,7 @@ export function SetupScreen() {
       <ScreenTitle title="Foothold" subtitle="One step before it can start" />
       <ScrollBody>
         <StateMessage
-          icon="construct-outline"
+          icon="setup"
           title="Connect a Supabase project"
           message="Set the following in .env or the environment, then run npm start again."
         />

@@ -3,8 +3,9 @@ import { isText, shaped } from '../../domain/shapes';
 import { DiskService } from '../device/DiskService';
 import { connectAuth } from './connection/authConnection';
 import { ServiceError } from './connection/errors';
+import { readConnection } from './connection/reachability';
 import { retryingFetch } from './connection/retryingFetch';
-import { callServer } from './connection/serverCall';
+import { withTimeLimit } from './connection/timeLimit';
 
 const SIGN_OUT_LIMIT_MS = 2000;
 
@@ -75,10 +76,8 @@ export const AuthService = {
 
   /** Tells the server when it can be reached, and forgets the session either way. */
   async signOut() {
-    await callServer(
-      (signal) => withSession((auth) => auth.signOut({ scope: 'local' }), signal),
-      SIGN_OUT_LIMIT_MS,
-    ).catch(() => {});
+    const tellServer = (signal) => withSession((auth) => auth.signOut({ scope: 'local' }), signal);
+    if (readConnection().online) await withTimeLimit(tellServer, SIGN_OUT_LIMIT_MS).catch(() => {});
     connection?.retire();
     await DiskService.forgetSession().catch(throwAsStorageFailure);
   },

@@ -15,14 +15,21 @@ const isAuthError = (reply) =>
   shaped({ error_code: isText, msg: isText })(reply) ||
   shaped({ code: isText, message: isText })(reply);
 
+const MAILERS = {
+  email: (auth, email) => auth.signInWithOtp({ email }),
+  signup: (auth, email) => auth.resend({ type: 'signup', email }),
+  recovery: (auth, email) => auth.resetPasswordForEmail(email),
+};
+
 const toMember = ({ user }) => ({ id: user.id, email: user.email });
 
 /**
  * One visit to Sign in. The session that it wins stays in memory until `keep()`, so a visit that is
  * closed or killed half-way leaves the device as it was.
  */
-function begin() {
+function beginVisit() {
   const memory = new Map();
+  let verified = null;
   const storage = {
     storageKey: STORAGE_KEY,
     storage: {
@@ -33,9 +40,10 @@ function begin() {
   };
 
   // Signing up, and sending or spending a code, must not be repeated when the connection breaks.
-  async function ask(call, { expect, mails, send = fetch }) {
+  async function ask(call, { expect, mails, send = fetch } = {}) {
     const { data, error } = await callServer((signal) => {
-      const isVerdict = ({ ok }, reply) => (ok ? expect(reply) : isAuthError(reply));
+      const isVerdict = ({ ok, status }, reply) =>
+        ok ? isSession(reply) || expect?.(reply, status) : isAuthError(reply);
       const connection = connectAuth({ storage, send, isVerdict });
       return connection.run(call, signal).finally(connection.retire);
     });
@@ -47,14 +55,13 @@ function begin() {
   return {
     signIn: (email, password) =>
       ask((auth) => auth.signInWithPassword({ email, password }), {
-        expect: isSession,
         send: retryingFetch,
       }).then(toMember),
 
     /** The new member, or null when the address must be confirmed first. */
     async signUp(email, password) {
       const data = await ask((auth) => auth.signUp({ email, password }), {
-        expect: (reply) => isSession(reply) || isUser(reply),
+        expect: isUser,
         mails: true,
       });
       if (data.session) return toMember(data);
@@ -64,27 +71,32 @@ function begin() {
     },
 
     /** `purpose` is 'email' (one-time sign-in), 'signup' or 'recovery'. */
-    sendCode: (purpose, email) =>
-      ask(
-        (auth) => {
-          if (purpose === 'recovery') return auth.resetPasswordForEmail(email);
-          if (purpose === 'signup') return auth.resend({ type: 'signup', email });
-          return auth.signInWithOtp({ email });
-        },
-        { expect: isMailReceipt, mails: true },
-      ),
+    async sendCode(purpose, email) {
+      await ask((auth) => MAILERS[purpose](auth, email), { expect: isMailReceipt, mails: true });
+    },
 
-    verifyCode: (purpose, email, token) =>
-      ask((auth) => auth.verifyOtp({ type: purpose, email, token }), { expect: isSession }).then(
-        toMember,
-      ),
+    /** A code works once, so it is not spent again when what followed it has to be repeated. */
+    async verifyCode(purpose, email, token) {
+      if (verified?.email !== email || verified.token !== token) {
+        const data = await ask((auth) => auth.verifyOtp({ type: purpose, email, token }));
+        verified = { email, token, member: toMember(data) };
+      }
+      return verified.member;
+    },
 
     setPassword: (password) =>
       ask((auth) => auth.updateUser({ password }), { expect: isUser, send: retryingFetch }),
+
+    /** Auth does this by itself only when the password really changed. */
+    endOtherSessions: () =>
+      ask((auth) => auth.signOut({ scope: 'others' }), {
+        expect: (reply, status) => status === 204,
+        send: retryingFetch,
+      }),
 
     /** Makes the session that was won the device's own. */
     keep: () => AuthService.keepSession(memory.get(STORAGE_KEY)),
   };
 }
 
-export const SignInService = { begin };
+export const SignInService = { beginVisit };

@@ -9,10 +9,14 @@ export const useSession = create(() => ({ member: null, refused: false, prompt: 
 export const useMember = () => useSession((state) => state.member);
 export const currentMemberId = () => useSession.getState().member?.id;
 
-/** Opens Sign in. Gives the member once it closes, or null if it was cancelled. */
-export function requestSignIn(reason) {
+/**
+ * Opens Sign in. Gives the member once it closes, or null if it was cancelled.
+ * `intent` is `{ saveItem }`: what to do once signed in, as data so that it can outlive a restart.
+ * `position` is the step to open at.
+ */
+export function requestSignIn(reason, intent, position) {
   if (!useSession.getState().prompt) {
-    const prompt = { reason };
+    const prompt = { reason, intent, position };
     prompt.outcome = new Promise((resolve) => {
       prompt.settle = resolve;
     });

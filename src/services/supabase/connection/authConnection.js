@@ -45,8 +45,11 @@ export function connectAuth({ storage, send, isVerdict }) {
 
   /** Gives what `call(auth)` gives, unless the client is retired or `signal` aborts first. */
   async function run(call, signal) {
-    signal.addEventListener('abort', () => retire());
-    const outcome = await Promise.race([opening.then(call), failure]);
+    const handleAbort = () => retire();
+    signal.addEventListener('abort', handleAbort);
+    const outcome = await Promise.race([opening.then(call), failure]).finally(() =>
+      signal.removeEventListener('abort', handleAbort),
+    );
     if (outcome instanceof ServiceError) throw outcome;
     return outcome;
   }

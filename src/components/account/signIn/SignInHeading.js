@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+import { AppMark } from '../../ui/content/AppMark';
+import { Text } from '../../ui/content/Text';
+import { WORDING } from './wording';
+
+function introOf(step, mail, reason) {
+  if (mail && !mail.sentAt) return 'Use the code in our last email to';
+  return (step === 'password' && reason) || WORDING[step].intro;
+}
+
+export function SignInHeading({ step, mail, reason }) {
+  return (
+    <View style={styles.heading}>
+      <AppMark icon={mail && 'mail'} />
+      <Text variant="heading" level={1} style={[styles.centred, styles.title]}>
+        {WORDING[step].title}
+      </Text>
+      <Text color="muted" style={styles.centred}>
+        {introOf(step, mail, reason)}
+        {mail && <Text variant="strong">{` ${mail.email}`}</Text>}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { alignItems: 'center', gap: 4, marginBottom: 4 },
+  centred: { alignSelf: 'stretch', textAlign: 'center' },
+  title: { marginTop: 12 },
+});
