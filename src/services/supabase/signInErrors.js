@@ -2,7 +2,10 @@ import { plural } from '../../domain/text';
 import { ServiceError } from './connection/errors';
 
 const TAKEN = ['taken', 'This address already has an account. Sign in instead.'];
-const NOT_MAILED = ['server', 'No email was sent: Foothold is having trouble. Try again in a few minutes.'];
+const NOT_MAILED = [
+  'server',
+  'No email was sent: Foothold is having trouble. Try again in a few minutes.',
+];
 
 const BY_CODE = {
   email_not_confirmed: ['unconfirmed', 'Confirm your address first.'],

@@ -11,13 +11,13 @@ function introOf(step, mail, reason) {
 export function SignInHeading({ step, mail, reason }) {
   return (
     <View style={styles.heading}>
-      <AppMark icon={mail && 'mail'} />
+      {mail ? <AppMark icon="mail" size={80} /> : <AppMark />}
       <Text variant="heading" level={1} style={[styles.centred, styles.title]}>
         {WORDING[step].title}
       </Text>
       <Text color="muted" style={styles.centred}>
         {introOf(step, mail, reason)}
-        {mail && <Text variant="strong">{` ${mail.email}`}</Text>}
+        {mail && <Text variant="strong">{`\n${mail.email}`}</Text>}
       </Text>
     </View>
   );

@@ -8,6 +8,7 @@ import { TextField } from '../../forms/TextField';
 import { Row } from '../../ui/content/Row';
 import { Button } from '../../ui/controls/Button';
 import { Banner } from '../../ui/feedback/Banner';
+import { ItemToSave } from './ItemToSave';
 import { ResendButton } from './ResendButton';
 import { SignInHeading } from './SignInHeading';
 import { FIELDS, WORDING } from './wording';
@@ -61,8 +62,9 @@ export function SignInSteps({ prompt }) {
         ))}
       </Row>
       {step === 'password' && (
-        <Button kind="outline" label="Create an account" {...leadTo('signUp')} />
+        <Button kind="tinted" label="Create an account" {...leadTo('signUp')} />
       )}
+      {prompt?.intent && <ItemToSave item={prompt.intent.saveItem} />}
     </View>
   );
 }
