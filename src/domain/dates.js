@@ -2,7 +2,6 @@
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
-import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 
 const MONTHS = [
@@ -26,7 +25,9 @@ export const localToday = () => toDay(new Date());
 export const shiftDay = (day, days) => toDay(addDays(parseISO(day), days));
 export const daysBetween = (from, to) => differenceInCalendarDays(parseISO(to), parseISO(from));
 export const daysSinceMonday = (day) => (parseISO(day).getDay() + 6) % 7;
-export const isDay = (text) => /^[12]\d{3}-\d{2}-\d{2}$/.test(text) && isValid(parseISO(text));
+// 30 February parses as a day in March, or not at all.
+export const isDay = (text) =>
+  /^[12]\d{3}-\d{2}-\d{2}$/.test(text) && new Date(text).getUTCDate() === dateOf(text);
 export const isInstant = (text) => typeof text === 'string' && Date.parse(text) > 0;
 
 export const yearOf = (day) => day.slice(0, 4);

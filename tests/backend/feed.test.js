@@ -1,15 +1,7 @@
-import {
-  clearItems,
-  createMember,
-  guestClient,
-  insertItem,
-  insertItems,
-  operator,
-} from '../support/backend.js';
+import { clearItems, createMember, insertItem, insertItems, operator } from '../support/backend.js';
+import { TODAY } from '../support/items.js';
+import { guest } from './feedCalls.js';
 import { dataOf, idsOf, readAllPages, times, titlesOf } from './helpers.js';
-
-const TODAY = '2027-01-07';
-const guest = guestClient();
 
 const feedPage = ({ client = guest, today = TODAY, category, search, after } = {}) =>
   dataOf(

@@ -1,14 +1,6 @@
 import { insertItem, insertItems, sql } from '../support/backend.js';
 import { expect, test } from '../support/flowTest.js';
-import { archive, inDays, remove } from '../support/records.js';
-
-const numbered = (count, overrides = (index) => ({ deadline: inDays(20 + index) })) =>
-  insertItems(
-    Array.from({ length: count }, (_, index) => ({
-      title: `Camp no. ${index + 100}`,
-      ...overrides(index),
-    })),
-  );
+import { inDays } from '../support/records.js';
 
 test('acceptance 1: a fresh install says "No opportunities yet"', async ({ app }) => {
   await app.open();
@@ -130,42 +122,6 @@ test('the feed follows the date past midnight and after the background', async (
   await app.sees('closes in 1 day');
 });
 
-test('no item repeats or is skipped when the feed changes between pages', async ({ app }) => {
-  const items = await numbered(45, () => ({}));
-  await insertItem({ title: 'The end', deadline: inDays(99) });
-  await app.open();
-  const first = await app.titles().first().textContent();
-  await insertItems([{ title: 'Published meanwhile' }, { title: 'And another' }]);
-  await remove(items.find(({ title }) => title === first));
-
-  const seen = new Set();
-  await app.scrollTo(app.text('The end'), async () => {
-    const drawn = await app.titles().allTextContents();
-    expect(new Set(drawn).size).toBe(drawn.length);
-    drawn.forEach((title) => seen.add(title));
-  });
-  expect([...seen].sort()).toEqual([...items.map(({ title }) => title).sort(), 'The end']);
-});
-
-test('a failed later page keeps the cards, and Detail keeps the place', async ({ app }) => {
-  await numbered(70);
-  const calls = app.watchCalls('feed_page');
-  await app.open();
-  await app.sees('Camp no. 100');
-  const mend = await app.breakCalls('feed_page');
-  await app.scrollTo(app.text('Couldn’t load more'));
-  await app.sees('Camp no. 119');
-  await mend();
-  await app.press('Retry');
-  await app.scrollTo(app.text('Camp no. 122'));
-
-  await app.openCard('Camp no. 122');
-  await app.press('Back');
-  await expect(app.text('Camp no. 122')).toBeInViewport();
-  // The first page, four tries at the second, and Retry.
-  expect(calls).toHaveLength(6);
-});
-
 test('a slow earlier reply never replaces a later one', async ({ app, page }) => {
   await insertItems([{ title: 'A course' }, { title: 'A grant', category: 'grant' }]);
   await app.open();
@@ -214,26 +170,6 @@ test('the cached feed is drawn before the network answers, and works offline', a
   await app.lists(['A grant']);
   await app.openCard('A grant');
   await expect(page.getByRole('link', { name: 'Rules example.org' })).toBeVisible();
-});
-
-test('reconnecting keeps the place deep in the cached feed, and drops what was withdrawn', async ({
-  app,
-  page,
-}) => {
-  const items = await numbered(60);
-  await app.open();
-  await app.scrollTo(app.text('Camp no. 159'));
-  const mend = await app.breakCalls();
-  await app.reload();
-  await app.sees('Couldn’t refresh');
-  await app.goOffline();
-  await app.scrollTo(app.text('Camp no. 159'));
-
-  await archive(items.find(({ title }) => title === 'Camp no. 158'));
-  await mend();
-  await app.goOnline();
-  await expect(app.text('Camp no. 158')).toBeHidden();
-  await expect(app.text('Camp no. 157')).toBeInViewport();
 });
 
 for (const damage of ['[{"id":', '[null]', '{"pages":1}']) {

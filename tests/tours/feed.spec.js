@@ -1,4 +1,4 @@
-import { createMember, insertItems } from '../support/backend.js';
+import { createMember, insertItem, insertItems } from '../support/backend.js';
 import { expect } from '../support/flowTest.js';
 import { inDays } from '../support/records.js';
 import { insertSamples } from '../support/samples.js';
@@ -59,6 +59,37 @@ takeTours({
     await app.goOffline();
     await app.saveHeart(items[0].title).click();
     await visit('feed-offline');
+  },
+
+  async 'feed views'({ app }, visit) {
+    await Promise.all([app.page.waitForResponse(/count_new_items/), app.open()]);
+    await insertSamples();
+    await insertItem({
+      title: 'Open Data Fellowship',
+      category: 'grant',
+      organizer: 'Kestrel Maps',
+      deadline: inDays(1),
+    });
+    await app.reload();
+    await app.press('Newest, 1 new');
+    await app.sees('Open Data Fellowship');
+    await visit('feed-newest');
+    await app.press('Starting soon');
+    await app.sees('Study Abroad Fair');
+    await visit('feed-starting');
+    await app.press('Closing soon');
+    await app.scrollTo(app.text('Ended'));
+    await visit('feed-undated');
+    await app.search('software intern');
+    await app.sees('Nothing matches');
+    await visit('feed-only-related');
+    await app.search('science');
+    await app.sees('Summer School in Climate Science');
+    await visit('feed-related');
+    await app.goOffline();
+    await app.search('olymp');
+    await app.sees('Searched only what’s on this device');
+    await visit('feed-offline-search');
   },
 
   async 'long text'({ app }, visit) {

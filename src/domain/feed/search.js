@@ -5,6 +5,8 @@ const DASHES = /[\u2010-\u2015\u2212]/g;
 const ACCENTS = /[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u05c7\u0640\u064b-\u065f\u0670]/g;
 const INVISIBLE = /[\ufe00-\ufe0f\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 const SPACES = /[\t-\r \u0085\u1680\u2028\u2029]+/g;
+// Most text is this, and needs only two of the steps below.
+const PLAIN_ASCII = /^[ -_a-~]*$/;
 
 // Letters that Unicode does not split into a base and an accent.
 const PLAIN_LETTERS = {
@@ -26,8 +28,7 @@ const PLAIN_LETTERS = {
 };
 const UNSPLIT_LETTERS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
 
-/** Text as search compares it: without case, accents, punctuation style or stray spaces. */
-export const foldText = (text) =>
+const foldUnicode = (text) =>
   text
     .replace(APOSTROPHES, "'")
     .replace(QUOTES, '"')
@@ -40,6 +41,10 @@ export const foldText = (text) =>
     .replace(SPACES, ' ')
     .trim()
     .normalize('NFC');
+
+/** Text as search compares it: without case, accents, punctuation style or stray spaces. */
+export const foldText = (text) =>
+  PLAIN_ASCII.test(text) ? text.toLowerCase().replace(SPACES, ' ').trim() : foldUnicode(text);
 
 // Every search reads every cached item, and an item never changes in place.
 const foldedItems = new WeakMap();
