@@ -2,7 +2,7 @@ import { createMember, insertItems } from '../support/backend.js';
 import { expect, test } from '../support/flowTest.js';
 import { archive, favoriteIds, inDays, remove, revokeSessions } from '../support/records.js';
 
-const WRITE = 'apply_favorite_changes';
+const WRITE = 'apply_changes';
 let member, camp, grant, prize;
 
 const serverHas = (...items) =>
@@ -117,7 +117,7 @@ test('an expired token with no network keeps the member, their data and their qu
   await app.expireAccessToken();
   const mend = await app.breakCalls();
   await app.reload();
-  await app.sees('Couldn’t refresh');
+  await app.sees('Offline');
   await app.goOffline();
   await app.savedHeart(camp.title).click();
   await app.saveHeart(grant.title).click();

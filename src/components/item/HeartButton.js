@@ -1,4 +1,5 @@
-import { toggleFavorite, useIsSaved } from '../../state/favorites/favorites';
+import { useIsSaved } from '../../state/favorites/favorites';
+import { toggleFavorite } from '../../state/favorites/hearts';
 import { IconButton } from '../ui/controls/IconButton';
 
 /** With `undoable`, a removal offers Undo: for lists from which the item then disappears. */
@@ -8,12 +9,12 @@ export function HeartButton({ item, undoable, ...props }) {
   if (!saved && item.status !== 'published') return null;
   return (
     <IconButton
-      {...props}
-      icon={saved ? 'heart' : 'heart-outline'}
+      icon={saved ? 'favoriteActive' : 'favorite'}
       iconSize={24}
       color={saved ? 'heart' : 'secondary'}
       label={saved ? `Remove ${item.title} from favorites` : `Save ${item.title}`}
       onPress={() => toggleFavorite(item, { undoable })}
+      {...props}
     />
   );
 }

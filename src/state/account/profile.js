@@ -1,36 +1,40 @@
-import { useQuery } from '@tanstack/react-query';
-import { ProfileService } from '../../services/supabase/ProfileService';
-import { queryClient } from '../app/queryClient';
-import { currentMemberId, resumingAfterSignIn, useMember } from './session';
+// The member's details and alert settings, with waiting changes laid over them. The profile is
+// undefined until this device has fetched it.
+import { currentData, submit, syncAccount, useAccountData } from '../outbox/accountData';
 
-/** The member's details and notification preferences. */
-export function useProfile(select) {
-  const memberId = useMember()?.id;
-  // The client is named because the first screen is drawn above its provider.
-  return useQuery(
-    {
-      queryKey: ['profile', memberId],
-      queryFn: () => ProfileService.load(memberId),
-      enabled: Boolean(memberId),
-      select,
-    },
-    queryClient,
-  );
+export const readProfile = () => currentData()?.profile();
+
+export const useMemberProfile = (select = (profile) => profile) =>
+  useAccountData(({ data }) => (data?.profile() ? select(data.profile()) : undefined));
+
+export const useProfileFailed = () => useAccountData(({ data }) => data?.status.failed ?? false);
+
+export const useIsEditor = () => useMemberProfile((profile) => profile.isEditor) ?? false;
+
+export function onProfileChange(listener) {
+  let last = readProfile();
+  return useAccountData.subscribe(() => {
+    if (last === readProfile()) return;
+    last = readProfile();
+    listener();
+  });
 }
 
-export const useIsEditor = () => useProfile((profile) => profile.isEditor).data ?? false;
-
-/** Shows a change that the server has taken. */
-export async function patchProfile(memberId, makePatch) {
-  const queryKey = ['profile', memberId];
-  await queryClient.cancelQueries({ queryKey });
-  queryClient.setQueryData(queryKey, (profile) => profile && { ...profile, ...makePatch(profile) });
+/** Takes only the fields that the member edited, so that another device's edits stand. */
+export function changeProfile(fields) {
+  for (const [id, value] of Object.entries(fields)) {
+    submit({ kind: 'setting', id, value: value === '' ? null : value });
+  }
 }
 
-export async function saveDetails(details) {
-  const memberId = currentMemberId();
-  const saved = await resumingAfterSignIn(memberId, () =>
-    ProfileService.saveDetails(memberId, details),
-  );
-  await patchProfile(memberId, () => saved);
-}
+export const setCategoryAlerts = (category, on) =>
+  submit({ kind: 'category', id: category, value: on });
+
+export const setAlarmDay = (days, on) => submit({ kind: 'alarmDay', id: String(days), value: on });
+
+export const saveDetails = changeProfile;
+export const useProfile = () => ({
+  data: useMemberProfile(),
+  isError: useProfileFailed(),
+  refetch: syncAccount,
+});

@@ -1,26 +1,24 @@
 import { AppState } from 'react-native';
 import { localMidnight, localToday, shiftDay } from '../../domain/dates';
-import { onSessionRefused } from '../../services/supabase/connection/api';
 import { NetworkService } from '../../services/device/NetworkService';
-import { restoreAccount } from '../account/account';
-import { rereadDevice, useDevice } from './device';
-import { syncFavorites } from '../favorites/favorites';
-import { restoreFeedCache, storeFeedCacheNow } from '../feed/feedCache';
-import { syncPush } from '../notices/alerts/push';
-import { queryClient } from './queryClient';
+import { onSessionRefused } from '../../services/supabase/connection/api';
+import { restoreAccount, resumeAccount } from '../account/account';
 import { noteRefusedSession } from '../account/session';
+import { resumeSignIn } from '../account/signIn/unfinishedSignIn';
+import { restoreFeedCache, storeFeedCacheNow } from '../feed/feedCache';
+import { sendChanges } from '../outbox/accountData';
+import { rereadDevice, watchConnection } from './device';
+import { queryClient } from './queryClient';
 
-/** Reads what the device holds. Neither the network nor auth is asked. */
-export const restoreDevice = () => Promise.all([restoreFeedCache(), restoreAccount()]);
+let restoring;
 
-function syncAccount() {
-  syncFavorites();
-  syncPush();
-}
+/** Reads what the device holds, once a run. Neither the network nor auth is asked. */
+export const restoreDevice = () =>
+  (restoring ??= Promise.all([restoreFeedCache(), restoreAccount()]));
 
 function catchUp() {
-  syncAccount();
   queryClient.invalidateQueries();
+  resumeAccount();
 }
 
 /** Keeps the app current across midnight, reconnects and returns from the background. */
@@ -33,28 +31,26 @@ export function watchDevice() {
     midnightTimer = setTimeout(followDate, localMidnight(shiftDay(localToday(), 1)) - Date.now());
   }
 
-  function handleNetworkChange() {
-    const wasOnline = useDevice.getState().online;
-    rereadDevice();
-    if (!wasOnline && useDevice.getState().online) catchUp();
-  }
-
   function handleAppStateChange(state) {
-    storeFeedCacheNow();
-    if (state !== 'active') return;
-    followDate();
-    NetworkService.recheck();
-    catchUp();
+    if (state === 'active') {
+      followDate();
+      NetworkService.recheck();
+      catchUp();
+    } else {
+      storeFeedCacheNow();
+      sendChanges(); // A note does not wait for a pause in the typing that timers may never see.
+    }
   }
 
   onSessionRefused(noteRefusedSession);
   followDate();
-  syncAccount();
-  const stopNetwork = NetworkService.onChange(handleNetworkChange);
+  const stopWatching = watchConnection(catchUp);
   const appState = AppState.addEventListener('change', handleAppStateChange);
+  resumeAccount();
+  resumeSignIn();
   return () => {
     clearTimeout(midnightTimer);
-    stopNetwork();
+    stopWatching();
     appState.remove();
   };
 }

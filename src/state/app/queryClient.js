@@ -15,3 +15,19 @@ export const queryClient = new QueryClient({
 /** Reloads the queries whose keys start with the given names. */
 export const reload = (...names) =>
   Promise.all(names.map((name) => queryClient.invalidateQueries({ queryKey: [name] })));
+
+// A reader who scrolls on and on must not hold background work up for ever.
+const LONGEST_WAIT_MS = 10_000;
+
+/** Resolves once no screen is waiting for the server, so that background work leaves it the link. */
+export const whenQueriesRest = () =>
+  new Promise((resolve) => {
+    if (queryClient.isFetching() === 0) return resolve();
+    const timer = setTimeout(finish, LONGEST_WAIT_MS);
+    const stop = queryClient.getQueryCache().subscribe(() => queryClient.isFetching() || finish());
+    function finish() {
+      clearTimeout(timer);
+      stop();
+      resolve();
+    }
+  });

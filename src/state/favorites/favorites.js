@@ -1,75 +1,68 @@
-import { create } from 'zustand';
-import { isSaved } from '../../domain/favorites/favorites';
-import { AppService } from '../../services/device/AppService';
-import { DiskService } from '../../services/device/DiskService';
-import { FavoriteService } from '../../services/supabase/FavoriteService';
-import { NetworkService } from '../../services/device/NetworkService';
-import { createFavoriteDisk } from './favoriteDisk';
-import { NO_FAVORITES, openFavoriteQueue } from './favoriteQueue';
-import { requestSignIn } from '../account/session';
-import { hideToast, showToast, TOAST_MS } from '../app/toast';
+// Reading favorites. A Favorite is `{ item, stage, steps, note, otherNote, hasNote }`. Its notes,
+// and its item's description and links, are undefined while the device lacks them.
+import { useEffect } from 'react';
+import { useOnline } from '../app/device';
+import { countUnsent, currentData, syncAccount, useAccountData } from '../outbox/accountData';
 
-export const useFavorites = create(() => NO_FAVORITES);
+export const readFavorite = (id) => currentData()?.favorite(id);
 
-let queue = null;
+export const useIsSaved = (id) => useAccountData(({ data }) => Boolean(data?.favorite(id)));
 
-function reportDropped(items) {
-  showToast(
-    items.length === 1
-      ? `“${items[0].title}” is no longer available, so it wasn’t saved`
-      : `${items.length} opportunities are no longer available, so they weren’t saved`,
-  );
+export const useStage = (id) => useAccountData(({ data }) => data?.favorite(id)?.stage);
+
+/** Also fetches what the device lacks of it. */
+export function useFavorite(id) {
+  const favorite = useAccountData(({ data }) => data?.favorite(id));
+  const isPartial = Boolean(favorite) && [favorite.note, favorite.item.links].includes(undefined);
+  const online = useOnline();
+  useEffect(() => {
+    // The screen says that a connection is needed, and this runs again when there is one.
+    if (isPartial)
+      currentData()
+        ?.fetchWhole([id])
+        .catch(() => {});
+  }, [id, isPartial, online]);
+  return favorite;
 }
 
-export async function openFavorites(memberId) {
-  const opened = await openFavoriteQueue({
-    store: useFavorites,
-    disk: createFavoriteDisk({
-      queueFolder: DiskService.account(memberId).folder('queue'),
-      cacheFolder: DiskService.accountCache(memberId),
-    }),
-    server: {
-      isReachable: NetworkService.isOnline,
-      loadAll: (options) => FavoriteService.loadAll(memberId, options),
-      send: (changes, version) => FavoriteService.send(memberId, changes, version),
-    },
-    onDropped: reportDropped,
-    onDiskFailure: () =>
-      showToast('Storage is full. Keep Foothold open until your changes are sent.'),
+let listed = { version: null };
+
+/** Gives `{ favorites, loaded, failed }`. `loaded` means that the device knows the whole list. */
+export function readFavoriteList() {
+  const { data, favoritesVersion: version } = useAccountData.getState();
+  if (listed.version !== version) {
+    const list = {
+      favorites: data?.favorites() ?? [],
+      loaded: data?.isComplete() ?? false,
+      failed: data?.status.failed ?? false,
+    };
+    listed = { version, list };
+  }
+  return listed.list;
+}
+
+export const useFavoriteList = () => useAccountData(readFavoriteList);
+
+/** Unlike the list, this has the note that is being typed. */
+export const readFavorites = () => currentData()?.favorites() ?? [];
+
+export const onFavoritesChange = (listener) =>
+  useAccountData.subscribe((now, before) => {
+    if (now.favoritesVersion !== before.favoritesVersion) listener();
   });
-  queue = opened;
-  return () => {
-    queue = null;
-    hideToast(); // An Undo on screen belongs to the member who is leaving.
-    return opened.close();
-  };
-}
 
-export const refreshFavorites = async () => queue?.refresh();
-export const syncFavorites = () => Promise.all([queue?.send(), refreshFavorites()]);
+/** Fetches every note, description and link that the device lacks. */
+export const loadAllNotes = async () =>
+  currentData()?.fetchWhole(readFavorites().map(({ item }) => item.id));
 
-export function findFavorite(id) {
-  const { confirmed, waiting } = useFavorites.getState();
-  return confirmed[id] ?? waiting[id]?.item;
-}
-
-export const useIsSaved = (id) => useFavorites((state) => isSaved(state, id));
-export const countWaiting = ({ waiting } = useFavorites.getState()) => Object.keys(waiting).length;
-
-export function removeWithUndo(item) {
-  // The server would not take an archived item back, so its removal waits out the Undo.
-  queue.set(item, false, { holdMs: item.status === 'archived' ? TOAST_MS + 500 : 0 });
-  showToast('Removed from favorites', { label: 'Undo', onPress: () => queue.set(item, true) });
-}
-
-export async function toggleFavorite(item, { undoable }) {
-  AppService.tapLightly();
-  if (!queue) {
-    // A guest's heart always means "save", even if the account turns out to have the item.
-    if (await requestSignIn('Save this opportunity and get a reminder before it closes.')) {
-      queue.set(item, true);
-    }
-  } else if (!isSaved(useFavorites.getState(), item.id)) queue.set(item, true);
-  else if (undoable || item.status === 'archived') removeWithUndo(item);
-  else queue.set(item, false);
+export { removeWithUndo } from './hearts';
+export const countWaiting = countUnsent;
+export const syncFavorites = syncAccount;
+export const refreshFavorites = syncAccount;
+export const findFavorite = (id) =>
+  readFavorite(id)?.item.links ? readFavorite(id).item : undefined;
+export function useFavorites() {
+  const { favorites, ...rest } = useFavoriteList();
+  const confirmed = Object.fromEntries(favorites.map(({ item }) => [item.id, item]));
+  return { confirmed, waiting: {}, ...rest };
 }

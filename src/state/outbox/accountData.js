@@ -1,0 +1,93 @@
+// The signed-in member's data, connected to this device's disk, server and screens.
+import { create } from 'zustand';
+import { DiskService } from '../../services/device/DiskService';
+import { callAsMember } from '../../services/supabase/connection/api';
+import { createSyncService } from '../../services/supabase/SyncService';
+import { useDevice } from '../app/device';
+import { announceItems, onItemChanges } from '../app/itemChanges';
+import { whenQueriesRest } from '../app/queryClient';
+import { hideToast, showToast, useToast } from '../app/toast';
+import { openAccountData } from '../sync/openAccountData';
+import { keepRefusals } from './refusals';
+
+/** Changes with `data`. `favoritesVersion` counts the changes that a list of favorites shows. */
+export const useAccountData = create(() => ({ data: null, favoritesVersion: 0 }));
+
+export const currentData = () => useAccountData.getState().data;
+
+const announce = ({ ofFavorites, ...rest }) =>
+  useAccountData.setState(({ favoritesVersion }) => ({
+    ...rest,
+    favoritesVersion: favoritesVersion + Number(ofFavorites),
+  }));
+
+function reportDiskFailure() {
+  // It comes again with the next change, and must not take the place of an Undo.
+  if (useToast.getState().toast?.action) return;
+  showToast('Storage is full. Keep Foothold open until your changes are sent.');
+}
+
+export async function openMemberData(memberId) {
+  const data = await openAccountData({
+    folder: DiskService.account(memberId),
+    today: () => useDevice.getState().today,
+    server: {
+      ...createSyncService(memberId, (...call) => callAsMember(...call)),
+      isReachable: () => useDevice.getState().online,
+      whenIdle: () => whenQueriesRest(),
+    },
+    listeners: {
+      onChange: announce,
+      onDiskFailure: reportDiskFailure,
+      onItemsEdited: (items) => announceItems(items.map((item) => ({ id: item.id, item }))),
+      onRefused: (refusals) => keepRefusals(memberId, refusals),
+    },
+  });
+  const stopListening = onItemChanges(data.takeItems);
+  announce({ data, ofFavorites: true });
+  return () => {
+    stopListening();
+    announce({ data: null, ofFavorites: true });
+    return data.close();
+  };
+}
+
+/** Records one change, of a kind in changeKinds.js. */
+export const submit = (change, options) => currentData()?.submit(change, options);
+
+export const waitingReads = () => currentData()?.waitingReads() ?? [];
+
+/** Resolves once what waits has been tried. */
+export const sendChanges = async () => currentData()?.send();
+
+/** Sends what waits and fetches what changed. Gives whether the server answered; never rejects. */
+export async function syncAccount() {
+  const data = currentData();
+  if (!data) return false;
+  const [answered] = await Promise.all([data.refresh(), data.send()]);
+  data.fetchTexts();
+  return answered;
+}
+
+const LEAVING_LIMIT_MS = 2000;
+
+/** Gives what waits a last chance, and then the number of changes that are still unsent. */
+export async function sendBeforeLeaving() {
+  const data = currentData();
+  if (!data?.unsent()) return 0;
+  hideToast(); // Its Undo ends here.
+  data.endHolds();
+  await Promise.race([data.send(), new Promise((end) => setTimeout(end, LEAVING_LIMIT_MS))]);
+  return data.unsent();
+}
+
+/** The number of changes that could not be sent. One that is merely on its way does not count. */
+export function useStalledCount() {
+  const online = useDevice((state) => state.online);
+  return useAccountData(({ data }) =>
+    data && (data.status.stalled || !online) ? data.unsent() : 0,
+  );
+}
+
+export const countUnsent = () => currentData()?.unsent() ?? 0;
+export const useUnsentCount = () => useAccountData(countUnsent);

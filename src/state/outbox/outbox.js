@@ -1,0 +1,144 @@
+// A member's changes that the server has not taken yet. Its promises are in docs/offline.md.
+import { sharingRuns } from '../../domain/oneAtATime.js';
+import { isText } from '../../domain/shapes.js';
+import { isShortItem } from '../../domain/storage/storedShapes.js';
+import { isRemoval, keyOf, KINDS, targetOf } from './changeKinds.js';
+
+const NONE = [];
+
+const isEntry = (entry) =>
+  Object.hasOwn(KINDS, entry.kind) &&
+  isText(entry.id) &&
+  entry.value !== undefined &&
+  Number.isInteger(entry.order) &&
+  (!entry.item || isShortItem(entry.item));
+
+const cancelsOut = (entry) => !entry.sent && entry.value === entry.was;
+
+/** What is worth sending of one target's entries. A removal takes the favorite's edits with it. */
+function worthSending(entries) {
+  const kept = entries.some(isRemoval) ? entries.filter(isRemoval) : entries;
+  return kept.filter((entry) => !cancelsOut(entry));
+}
+
+/**
+ * Holds one entry for each changed field: the change, its `order`, the value that the field `was`,
+ * and whether it or a forerunner may have been `sent`. Each is one value in `folder`.
+ */
+export function createOutbox({ stored, folder, onChange, onDiskFailure }) {
+  const byTarget = new Map();
+  const held = new Set();
+  const unstored = new Map();
+  let count = 0;
+  let lastOrder = 0;
+
+  const entriesOf = (target) => byTarget.get(target) ?? NONE;
+  const findEntry = (change) =>
+    entriesOf(targetOf(change)).find((entry) => keyOf(entry) === keyOf(change));
+
+  function setEntries(target, entries) {
+    const before = entriesOf(target);
+    const after = held.has(target) ? entries : worthSending(entries);
+    for (const entry of before) if (!after.includes(entry)) unstored.set(keyOf(entry), undefined);
+    for (const entry of after) if (!before.includes(entry)) unstored.set(keyOf(entry), entry);
+    count += after.length - before.length;
+    if (after.length > 0) byTarget.set(target, after);
+    else byTarget.delete(target);
+  }
+
+  /** Takes a Map from entries to what they become; null removes one. */
+  function replace(replacements) {
+    const targets = new Set([...replacements.keys()].map(targetOf));
+    const replaced = (entry) => (replacements.has(entry) ? replacements.get(entry) : entry);
+    targets.forEach((target) =>
+      setEntries(target, entriesOf(target).map(replaced).filter(Boolean)),
+    );
+    return [...targets];
+  }
+
+  /** Resolves once the disk has every entry, or has failed. What failed goes with the next write. */
+  const store = sharingRuns(async () => {
+    const writes = [...unstored];
+    try {
+      if (writes.length > 0) await folder.write(Object.fromEntries(writes));
+      for (const [key, entry] of writes) if (unstored.get(key) === entry) unstored.delete(key);
+    } catch {
+      if (count > 0) onDiskFailure();
+    }
+  });
+
+  const restored = stored.names
+    .filter((name) => name.startsWith('queue/'))
+    .flatMap((name) => stored.get(name, isEntry) ?? [])
+    .sort((a, b) => a.order - b.order);
+  for (const entry of restored) {
+    byTarget.set(targetOf(entry), [...entriesOf(targetOf(entry)), entry]);
+    lastOrder = entry.order;
+    count += 1;
+  }
+  // An Undo ends with the run that offered it.
+  byTarget.forEach((entries, target) => entries.some(isRemoval) && setEntries(target, entries));
+
+  return {
+    entriesOf,
+    store,
+    count: () => count,
+    targets: () => [...byTarget.keys()],
+
+    /** With `hold`, nothing of the target is sent or dropped until `release` or its next change. */
+    add(change, confirmed, hold) {
+      const target = targetOf(change);
+      const { read, carry } = KINDS[change.kind];
+      const waiting = entriesOf(target);
+      const previous = findEntry(change);
+      const entry = {
+        ...change,
+        ...carry?.({ previous, waiting, confirmed }),
+        order: previous?.order ?? (lastOrder += 1),
+        was: read(confirmed, change),
+        // An edit that went out has saved its favorite, so a removal must follow it.
+        sent: isRemoval(change) ? waiting.some(({ sent }) => sent) : Boolean(previous?.sent),
+      };
+      // The server's value has moved since the first tap, so no later tap returns to it.
+      if (previous && previous.was !== entry.was) delete entry.was;
+
+      if (hold) held.add(target);
+      else held.delete(target);
+      if (previous) replace(new Map([[previous, entry]]));
+      else setEntries(target, [...waiting, entry]);
+      store();
+    },
+
+    release(target) {
+      if (!held.delete(target)) return;
+      setEntries(target, entriesOf(target));
+      store();
+      onChange([target]);
+    },
+
+    /** Marks up to `size` entries as sent, and gives them. */
+    takeBatch(size) {
+      const ready = [...byTarget]
+        .flatMap(([target, entries]) => (held.has(target) ? NONE : entries))
+        .filter((entry) => KINDS[entry.kind].isReady?.(entry) ?? true)
+        .slice(0, size);
+      const marked = ready.map((entry) => [entry, entry.sent ? entry : { ...entry, sent: true }]);
+      replace(new Map(marked));
+      return marked.map(([, entry]) => entry);
+    },
+
+    isLatest: (entry) => entriesOf(targetOf(entry)).includes(entry),
+
+    /** Removes a batch that the server has answered. A tap made while it was out stays. */
+    finish(batch, refused) {
+      const replacements = new Map(batch.map((entry) => [entry, null]));
+      for (const entry of batch) {
+        const { follow } = KINDS[entry.kind];
+        const newer = follow && !refused.includes(entry) && findEntry(entry);
+        if (newer && newer !== entry) replacements.set(newer, { ...newer, ...follow(entry) });
+      }
+      onChange(replace(replacements));
+      return store();
+    },
+  };
+}
