@@ -2,25 +2,37 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { AppService } from '../services/device/AppService';
 import { confirm } from '../state/app/question';
+import { showToast } from '../state/app/toast';
 
-/** Asks before a screen with unsaved changes is left. Gives `leave(go)`, which does not ask. */
-export function useLeaveGuard(hasChanges) {
-  const navigation = useNavigation();
-  const finished = useRef(false);
-
-  usePreventRemove(hasChanges, async ({ data }) => {
-    const mayLeave =
-      finished.current ||
-      (await confirm({
-        title: 'Discard your changes?',
-        message: 'What you entered here hasn’t been saved.',
-        action: 'Discard',
-        cancelLabel: 'Keep editing',
-      }));
-    if (mayLeave) navigation.dispatch(data.action);
+const askToDiscard = () =>
+  confirm({
+    title: 'Discard your changes?',
+    message: 'What you entered here hasn’t been saved.',
+    action: 'Discard',
+    cancelLabel: 'Keep editing',
   });
 
-  useEffect(() => (hasChanges ? AppService.askBeforeClosing() : undefined), [hasChanges]);
+/**
+ * Asks before a screen with unsaved changes is left. While it is `busy` with a call that cannot be
+ * stopped, Discard is not offered and the screen stays. Gives `leave(go)`, which does not ask.
+ */
+export function useLeaveGuard(hasChanges, { busy = false, onDiscard } = {}) {
+  const navigation = useNavigation();
+  const finished = useRef(false);
+  const guarded = hasChanges || busy;
+
+  usePreventRemove(guarded, async ({ data }) => {
+    if (finished.current) {
+      navigation.dispatch(data.action);
+    } else if (busy) {
+      showToast('Waiting for the server’s answer…');
+    } else if (await askToDiscard()) {
+      onDiscard?.();
+      navigation.dispatch(data.action);
+    }
+  });
+
+  useEffect(() => (guarded ? AppService.askBeforeClosing() : undefined), [guarded]);
 
   return (go) => {
     finished.current = true;

@@ -54,7 +54,7 @@ create function public.item_reports(p_id uuid) returns json
 language plpgsql stable security definer set search_path = '' as $$
 begin
   perform private.require_editor();
-  return to_json(array(
+  return json_build_object('reports', array(
     select json_build_object(
       'id', (array_agg(id order by created_at desc))[1],
       'reason', reason, 'details', details, 'count', count(*), 'sentAt', max(created_at)

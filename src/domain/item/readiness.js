@@ -1,21 +1,24 @@
-import { listInWords } from '../text.js';
-import { closedOn } from './deadlines.js';
+import { countCharacters, listInWords } from '../text.js';
+import { isOver } from './deadlines.js';
 import { isUndated } from './itemRules.js';
+import { URL_LIMIT } from './links.js';
 
 const NEEDS = {
   description: 'a description',
   date: 'a date',
   link: 'a link',
+  long_link: 'a shorter link',
   over: 'a date that is still ahead',
 };
 
-/** What keeps a draft from being published: some of 'description', 'date', 'link' and 'over'. */
+/** What keeps a draft from being published. private.draft_readiness gives the first of these. */
 export const draftLacks = (item, today) =>
   [
     !item.description?.trim() && 'description',
     isUndated(item) && 'date',
     item.links.length === 0 && 'link',
-    closedOn(item, today) && 'over',
+    item.links.some(({ url }) => countCharacters(url) > URL_LIMIT.max) && 'long_link',
+    isOver(item, today) && 'over',
   ].filter(Boolean);
 
 /** "Needs a description and a link". */

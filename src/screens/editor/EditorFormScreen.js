@@ -1,50 +1,25 @@
-import { useState } from 'react';
-import { BackBar } from '../../components/ui/layout/BackBar';
+import { EditorGate } from '../../components/editor/EditorGate';
 import { ItemForm } from '../../components/editor/form/ItemForm';
 import { MissingItem } from '../../components/item/detail/MissingItem';
 import { Screen } from '../../components/ui/layout/Screen';
-import { ScrollBody } from '../../components/ui/layout/ScrollBody';
-import { StateMessage } from '../../components/ui/feedback/StateMessage';
-import { useItemToEdit } from '../../state/editor/editor';
-import { useIsEditor } from '../../state/account/profile';
-import { requestSignIn, useMember } from '../../state/account/session';
+import { useFormStart } from '../../state/editor/form/useFormStart';
 
-function LoadedForm({ memberId, id }) {
-  const { data: item, isError, isFetching, refetch } = useItemToEdit(memberId, id);
-  if (id && !item)
-    return (
-      <MissingItem gone={item === null} failed={isError && !isFetching} onRetry={() => refetch()} />
-    );
+function LoadedForm({ memberId, routeId }) {
+  const { start, failed, retry } = useFormStart(memberId, routeId);
+  const gone = Boolean(start) && routeId !== 'new' && !start.stored && !start.unsaved;
+  if (!start || gone) return <MissingItem gone={gone} failed={failed} onRetry={retry} />;
   return (
-    <Screen>
-      <ItemForm memberId={memberId} original={item} />
+    <Screen wide>
+      <ItemForm memberId={memberId} routeId={routeId} start={start} />
     </Screen>
   );
 }
 
 export function EditorFormScreen({ route }) {
   const { id } = route.params;
-  const member = useMember();
-  const isEditor = useIsEditor();
-  // The form outlives its editor's session, so nothing typed is lost. It is shut to anyone else.
-  const [editorId, setEditorId] = useState(null);
-  if (isEditor && editorId !== member.id) setEditorId(member.id);
-
-  if (editorId && (!member || member.id === editorId)) {
-    return <LoadedForm key={editorId} memberId={editorId} id={id === 'new' ? undefined : id} />;
-  }
   return (
-    <Screen>
-      <BackBar title="Editor" />
-      <ScrollBody>
-        <StateMessage
-          icon="lock-closed-outline"
-          tone="neutral"
-          title="For editors only"
-          message="Writing opportunities needs an editor’s account."
-          action={!member && { label: 'Sign in', onPress: () => requestSignIn() }}
-        />
-      </ScrollBody>
-    </Screen>
+    <EditorGate>
+      {(editorId) => <LoadedForm key={id} memberId={editorId} routeId={id} />}
+    </EditorGate>
   );
 }

@@ -1,128 +1,79 @@
 import { useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Badge } from '../../components/ui/content/Badge';
-import { Banner } from '../../components/ui/feedback/Banner';
+import { emptyState } from '../../components/editor/list/emptyStates';
+import { ExportButton } from '../../components/editor/list/ExportButton';
+import { ItemCards } from '../../components/editor/list/ItemCards';
+import { ItemTable } from '../../components/editor/list/ItemTable';
+import { ListNotes } from '../../components/editor/list/ListNotes';
+import { ReviewDialog } from '../../components/editor/list/ReviewDialog';
+import { SelectionBar } from '../../components/editor/list/SelectionBar';
+import { Row } from '../../components/ui/content/Row';
 import { Button } from '../../components/ui/controls/Button';
 import { FilterBar } from '../../components/ui/controls/FilterBar';
-import { ListView } from '../../components/ui/layout/ListView';
-import { OpportunityCard } from '../../components/item/OpportunityCard';
+import { IconButton } from '../../components/ui/controls/IconButton';
 import { RefreshButton } from '../../components/ui/controls/RefreshButton';
 import { Screen } from '../../components/ui/layout/Screen';
 import { ScreenTitle } from '../../components/ui/layout/ScreenTitle';
-import { space } from '../../config/theme';
-import { needsArchiving } from '../../domain/item/deadlines';
-import { plural } from '../../domain/text';
-import { useToday } from '../../state/app/device';
-import { archiveFinished, useEditorList } from '../../state/editor/editor';
-import { useEditorFilters } from '../../state/app/filters';
-import { confirm } from '../../state/app/question';
+import { LIST_VIEWS } from '../../domain/editor/listViews';
+import { useWide } from '../../hooks/useWide';
 import { useMember } from '../../state/account/session';
-import { showToast } from '../../state/app/toast';
-import { useAction } from '../../state/app/useAction';
-
-const STATUS_LABELS = { draft: 'Drafts', published: 'Published', archived: 'Archived' };
-
-const EMPTY = {
-  draft: {
-    icon: 'create-outline',
-    title: 'No drafts',
-    message: 'Tap New to start an opportunity.',
-  },
-  published: {
-    icon: 'megaphone-outline',
-    title: 'Nothing is published',
-    message: 'Publish a draft to put it in the feed.',
-  },
-  archived: {
-    icon: 'archive-outline',
-    title: 'The archive is empty',
-    message: 'Items taken out of the feed wait here.',
-  },
-};
-
-const NO_MATCH = {
-  icon: 'search',
-  title: 'Nothing matches',
-  message: 'Try a shorter word or another status.',
-  action: { label: 'Show all', onPress: () => useEditorFilters.getState().type('') },
-};
-
-function FinishedBanner({ count, memberId }) {
-  const [archiving, run] = useAction();
-
-  async function handleArchive() {
-    const confirmed = await confirm({
-      title: `Archive ${plural(count, 'item')}?`,
-      message: 'Members who saved them keep them in Favorites. You can restore each one.',
-      action: 'Archive',
-      kind: 'solid',
-    });
-    if (!confirmed) return;
-    await run(() => archiveFinished(memberId).then(() => showToast('Moved to the archive')));
-  }
-
-  return (
-    <View style={styles.banner}>
-      <Banner
-        icon="hourglass"
-        title={`${plural(count, 'item is', 'items are')} over`}
-        action={{ label: archiving ? 'Archiving…' : 'Archive all', onPress: handleArchive }}
-      />
-    </View>
-  );
-}
+import { useEditorFilters } from '../../state/app/filters';
+import { useEditorList } from '../../state/editor/editorList';
+import { useSelection } from '../../state/editor/selection';
+import { useBulkReview } from '../../state/editor/useBulkReview';
 
 export function EditorListScreen({ navigation }) {
   const memberId = useMember()?.id;
+  const wide = useWide();
   const list = useEditorList(memberId);
-  const { status, search, counts } = list;
-  const today = useToday();
-  const chips = Object.entries(STATUS_LABELS).map(([value, label]) => ({
+  const bulk = useBulkReview(memberId);
+  const selecting = useSelection((state) => state.ids.size > 0);
+
+  const handleOpen = useCallback((id) => navigation.navigate('EditorForm', { id }), [navigation]);
+  const handleImport = () => navigation.navigate('Import');
+  const chips = Object.entries(LIST_VIEWS).map(([value, { label }]) => ({
     value,
     label,
-    count: counts?.[value],
+    count: list.counts?.[value],
   }));
-
-  const renderRow = useCallback(
-    (item) => (
-      <OpportunityCard
-        item={item}
-        badge={
-          needsArchiving(item, today) && (
-            <Badge tone="warning" icon="hourglass" label="To archive" />
-          )
-        }
-        onPress={() => navigation.navigate('EditorForm', { id: item.id })}
-      />
-    ),
-    [navigation, today],
-  );
+  const Items = wide ? ItemTable : ItemCards;
+  const selectionBar = <SelectionBar status={list.criteria.status} bulk={bulk} />;
 
   return (
-    <Screen>
-      <ScreenTitle title="Editor" subtitle="Write and publish">
-        <RefreshButton onRefresh={list.refresh} />
-        <Button
-          small
-          icon="add"
-          label="New"
-          onPress={() => navigation.navigate('EditorForm', { id: 'new' })}
-        />
+    <Screen wide>
+      <ScreenTitle title="Editor">
+        <Row gap={wide ? 8 : 2}>
+          <RefreshButton onRefresh={list.refresh} />
+          {wide ? (
+            <>
+              <ExportButton kind="outline" memberId={memberId} list={list} />
+              <Button small kind="outline" icon="import" label="Import" onPress={handleImport} />
+            </>
+          ) : (
+            <IconButton icon="import" color="secondary" label="Import" onPress={handleImport} />
+          )}
+          <Button
+            small
+            kind={selecting ? 'tinted' : 'solid'}
+            icon="add"
+            label="New"
+            onPress={() => handleOpen('new')}
+          />
+        </Row>
       </ScreenTitle>
-      <FilterBar filters={useEditorFilters} chips={chips} />
-      <ListView
+      <FilterBar filters={useEditorFilters} chips={chips}>
+        {wide && selectionBar}
+      </FilterBar>
+      <Items
+        memberId={memberId}
         list={list}
-        subject={`${status} ${search}`}
-        header={
-          status === 'published' &&
-          !search &&
-          counts?.over > 0 && <FinishedBanner count={counts.over} memberId={memberId} />
-        }
-        renderRow={renderRow}
-        empty={search ? NO_MATCH : EMPTY[status]}
+        notes={<ListNotes memberId={memberId} list={list} bulk={bulk} onOpen={handleOpen} />}
+        empty={emptyState(list, handleImport)}
+        onOpen={handleOpen}
       />
+      {!wide && selectionBar}
+      {bulk.review && (
+        <ReviewDialog review={bulk.review} onConfirm={bulk.confirm} onClose={bulk.close} />
+      )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ banner: { paddingBottom: space.row } });

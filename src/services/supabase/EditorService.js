@@ -1,48 +1,111 @@
 import { randomUUID } from 'expo-crypto';
+import { isText, listOf, orNull, shaped } from '../../domain/shapes';
+import { isItem } from '../../domain/storage/storedShapes';
 import { callAsMember, invokeAsMember } from './connection/api';
-import { ServiceError } from './connection/errors';
 
-const call = (memberId, name, values) =>
-  callAsMember(memberId, (client) => client.rpc(name, values));
+// For a call that carries thousands of ids or hundreds of items.
+const BULK_LIMIT_MS = 60_000;
+const limitFor = (ids) => (ids.length > 1 ? BULK_LIMIT_MS : undefined);
+
+const hasId = shaped({ id: isText });
+
+const call = (memberId, name, values, expect, limitMs) =>
+  callAsMember(memberId, (client) => client.rpc(name, values), { expect, limitMs });
+
+const listValues = ({ status, only, search }, before) => ({
+  p_status: status,
+  p_only: only,
+  p_search: search || null,
+  p_before_updated_at: before?.updatedAt,
+  p_before_id: before?.id,
+});
 
 export const EditorService = {
   /** Ids are made here, so that sending a new item twice makes it once. */
   newId: () => randomUUID(),
 
-  loadPage: (memberId, { status, search }, before) =>
-    call(memberId, 'editor_page', {
-      p_status: status,
-      p_search: search || null,
-      p_before_updated_at: before?.updatedAt,
-      p_before_id: before?.id,
-    }),
+  loadPage: (memberId, criteria, before) =>
+    call(memberId, 'editor_page', listValues(criteria, before), listOf(isItem)),
 
-  loadCounts: (memberId, today) => call(memberId, 'editor_counts', { p_today: today }),
+  /** Gives up to 10,000 `ids`, and `last` to pass as `before` if there are more. */
+  loadIds: (memberId, criteria, before) =>
+    call(
+      memberId,
+      'editor_ids',
+      listValues(criteria, before),
+      shaped({ ids: listOf(isText) }),
+      BULK_LIMIT_MS,
+    ),
+
+  loadCounts: (memberId) =>
+    call(memberId, 'editor_counts', {}, shaped({ draft: Number.isInteger })),
 
   findLinkDuplicates: (memberId, urls, exceptId) =>
-    call(memberId, 'find_link_duplicates', { p_urls: urls, p_except_id: exceptId }),
+    call(
+      memberId,
+      'find_link_duplicates',
+      { p_urls: urls, p_except_id: exceptId },
+      listOf(shaped({ title: isText })),
+    ),
 
   /** Gives `{ outcome: 'saved' | 'conflict' | 'gone', item }`. */
-  save: (memberId, item, expectedUpdatedAt = null) =>
-    call(memberId, 'save_opportunity', { p_item: item, p_expected_updated_at: expectedUpdatedAt }),
-
-  publish: (memberId, id) => invokeAsMember(memberId, 'publish', { opportunityId: id }),
-
-  async setStatus(memberId, id, status) {
-    const rows = await callAsMember(memberId, (client) =>
-      client.from('opportunities').update({ status }).eq('id', id).select('id'),
-    );
-    if (rows.length === 0) throw new ServiceError('gone');
-  },
+  save: (memberId, item, expectedUpdatedAt) =>
+    call(
+      memberId,
+      'save_opportunity',
+      { p_item: item, p_expected_updated_at: expectedUpdatedAt },
+      shaped({ outcome: isText, item: orNull(isItem) }),
+    ),
 
   async remove(memberId, id) {
-    const rows = await callAsMember(memberId, (client) =>
-      client.from('opportunities').delete().eq('id', id).select('id'),
+    const rows = await callAsMember(
+      memberId,
+      (client) => client.from('opportunities').delete().eq('id', id).select('id'),
+      { expect: listOf(hasId) },
     );
     // No rows means "already gone" or "no longer an editor". An editor's call tells which.
-    if (rows.length === 0) await EditorService.findLinkDuplicates(memberId, [], id);
+    if (rows.length === 0) await EditorService.review(memberId, [id]);
   },
 
-  /** Archives one batch of finished items, and gives its size. */
-  archiveFinished: (memberId, today) => call(memberId, 'archive_finished', { p_today: today }),
+  /** Gives `{ items: [{ id, title, status, refusal }] }`. */
+  review: (memberId, ids) =>
+    call(
+      memberId,
+      'review_opportunities',
+      { p_ids: ids },
+      shaped({ items: listOf(hasId) }),
+      limitFor(ids),
+    ),
+
+  /** Gives `{ published: [Item], refused: [{ id, reason, message }] }`. */
+  publish: (memberId, ids) =>
+    invokeAsMember(
+      memberId,
+      'publish',
+      { opportunityIds: ids },
+      {
+        expect: shaped({ published: listOf(isItem), refused: listOf(hasId) }),
+        limitMs: limitFor(ids),
+      },
+    ),
+
+  /** Archives or restores, and gives the `items` that have the status now. */
+  move: (memberId, ids, status, { onlyOver } = {}) =>
+    call(
+      memberId,
+      'move_opportunities',
+      { p_ids: ids, p_status: status, p_only_over: onlyOver },
+      shaped({ items: listOf(isItem) }),
+      limitFor(ids),
+    ),
+
+  /** Gives the ids `deleted`, and those `kept` because somebody saved them. Others are untouched. */
+  removeUnsaved: (memberId, ids) =>
+    call(
+      memberId,
+      'delete_unsaved_opportunities',
+      { p_ids: ids },
+      shaped({ deleted: listOf(isText), kept: listOf(isText) }),
+      limitFor(ids),
+    ),
 };

@@ -1,77 +1,53 @@
-import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-import { isDay } from '../../../domain/dates';
-import { toPreview } from '../../../domain/item/itemForm';
+import { StyleSheet } from 'react-native';
+import { space } from '../../../config/theme';
+import { htmlToText } from '../../../domain/item/htmlText';
 import { ITEM_LIMITS } from '../../../domain/item/itemRules';
-import { useToday } from '../../../state/app/device';
-import { Banner } from '../../ui/feedback/Banner';
-import { Card } from '../../ui/content/Card';
-import { CategoryGrid } from '../../item/CategoryGrid';
-import { DateInput } from '../../forms/DateInput';
 import { Field } from '../../forms/Field';
+import { CategoryGrid } from '../../item/CategoryGrid';
+import { Card } from '../../ui/content/Card';
+import { DateFields } from './DateFields';
 import { LinkFields } from './LinkFields';
-import { OpportunityCard } from '../../item/OpportunityCard';
-import { Text } from '../../ui/content/Text';
-import { TextField } from '../../forms/TextField';
+import { TidyField } from './TidyField';
 
-function DateField({ name, label }) {
-  return (
-    <Field name={name} label={label}>
-      {(control) => <DateInput label={label} {...control} />}
-    </Field>
-  );
-}
+const descriptionText = (typed) => htmlToText(typed, { keepAddresses: true });
 
-function PassedDeadlineNote() {
-  const deadline = useWatch({ name: 'deadline' });
-  const today = useToday();
-  if (!isDay(deadline) || deadline >= today) return null;
-  return (
-    <Banner icon="eye-off" message="This deadline has passed, so the feed won’t show the item." />
-  );
-}
-
-function Preview() {
-  return (
-    <View style={styles.preview}>
-      <Text variant="label" color="muted" level={2}>
-        Preview
-      </Text>
-      <OpportunityCard item={toPreview(useWatch())} />
-    </View>
-  );
-}
-
-/** The editor form's fields, and the card that they make. */
-export function ItemFields({ itemId }) {
+export function ItemFields({ itemId, stored, autoFocus }) {
   return (
     <>
       <Card style={styles.fields}>
-        <TextField name="title" label="Title" limit={ITEM_LIMITS.title} next="description" />
+        <TidyField
+          name="title"
+          label="Title"
+          tidy={htmlToText}
+          limit={ITEM_LIMITS.title}
+          next="description"
+          autoFocus={autoFocus}
+        />
         <Field name="category" label="Category">
           {({ value, onChange }) => (
             <CategoryGrid isSelected={(category) => category === value} onPress={onChange} />
           )}
         </Field>
-        <TextField
+        <TidyField
           name="description"
           label="Description"
+          tidy={descriptionText}
           placeholder="Who it is for, what it offers, how to apply"
           limit={ITEM_LIMITS.description}
           multiline
         />
-        <TextField name="organizer" label="Organizer" optional limit={ITEM_LIMITS.organizer} />
+        <TidyField
+          name="organizer"
+          label="Organizer"
+          tidy={htmlToText}
+          optional
+          limit={ITEM_LIMITS.organizer}
+        />
       </Card>
-      <Card title="Dates">
-        <DateField name="deadline" label="Deadline" />
-        <PassedDeadlineNote />
-        <DateField name="startDate" label="Start date" />
-        <DateField name="endDate" label="End date" />
-      </Card>
-      <LinkFields itemId={itemId} />
-      <Preview />
+      <DateFields />
+      <LinkFields itemId={itemId} stored={stored} />
     </>
   );
 }
 
-const styles = StyleSheet.create({ fields: { gap: 16 }, preview: { gap: 8, marginTop: 8 } });
+const styles = StyleSheet.create({ fields: { gap: space.card } });

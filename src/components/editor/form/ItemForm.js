@@ -1,93 +1,97 @@
-import { useNavigation } from '@react-navigation/native';
 import { FormProvider } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { capitalize } from '../../../domain/text';
-import { useItemForm } from '../../../state/editor/useItemForm';
-import { BackBar } from '../../ui/layout/BackBar';
+import { useWide } from '../../../hooks/useWide';
+import { useItemForm } from '../../../state/editor/form/useItemForm';
 import { Badge } from '../../ui/content/Badge';
-import { Button } from '../../ui/controls/Button';
-import { ItemFields } from './ItemFields';
 import { Row } from '../../ui/content/Row';
+import { Button } from '../../ui/controls/Button';
+import { Banner } from '../../ui/feedback/Banner';
+import { BackBar } from '../../ui/layout/BackBar';
 import { ScrollBody } from '../../ui/layout/ScrollBody';
-import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
+import { OpenReports } from '../reports/OpenReports';
+import { AudienceNote } from './AudienceNote';
+import { ItemFields } from './ItemFields';
+import { ItemPreview } from './ItemPreview';
+import { useFormButtons } from './useFormButtons';
 
-const SAVE_CHANGES = { label: 'Save changes', confirmation: 'Changes saved' };
-
-// The last action of each status is its main one.
-const ACTIONS = {
-  draft: [
-    { label: 'Save draft', confirmation: 'Draft saved' },
-    {
-      label: 'Publish',
-      moveTo: 'published',
-      confirmation: 'Published. Members are being notified.',
-    },
-  ],
-  published: [
-    { label: 'Archive', moveTo: 'archived', confirmation: 'Moved to the archive' },
-    SAVE_CHANGES,
-  ],
-  archived: [
-    SAVE_CHANGES,
-    { label: 'Restore', moveTo: 'published', confirmation: 'Restored. Nobody is notified again.' },
-  ],
+const FOOTER_BUTTONS = {
+  draft: { other: 'saveDraft', main: 'publish' },
+  published: { other: 'archive', main: 'saveChanges' },
+  archived: { other: 'saveChanges', main: 'restore' },
 };
 
-export function ItemForm({ memberId, original }) {
-  const navigation = useNavigation();
-  const { form, id, status, running, isDirty, save, duplicate, remove } = useItemForm(
-    memberId,
-    original,
-  );
-  const leave = useLeaveGuard(isDirty);
-  const goBack = () => leave(() => navigation.popTo('Tabs', { screen: 'Editor' }));
-  const openCopy = (copy) => leave(() => navigation.replace('EditorForm', { id: copy.id }));
+export function ItemForm({ memberId, routeId, start }) {
+  const wide = useWide();
+  const editing = useItemForm(memberId, routeId, start);
+  const buttons = useFormButtons(routeId, editing);
+  const { form, id, stored, hasChanges, isKept } = editing;
+  const status = stored?.status ?? 'draft';
+  const { other, main } = FOOTER_BUTTONS[status];
+  const showsRestored = start.unsaved && hasChanges && stored === start.stored;
 
+  const addAnother = status === 'draft' && (
+    <Button kind="outline" {...buttons.publishAndAdd} style={styles.grows} />
+  );
   const footer = (
-    <Row wrap>
-      {ACTIONS[status].map((action, index) => (
-        <Button
-          key={action.label}
-          label={action.label}
-          kind={index === 0 ? 'tinted' : 'solid'}
-          busy={running === action.label}
-          onPress={() => save(action, goBack)}
-          style={styles.action}
-        />
-      ))}
-    </Row>
+    <>
+      <AudienceNote memberId={memberId} stored={stored} />
+      <Row wrap>
+        <Button kind="tinted" {...buttons[other]} style={styles.action} />
+        {wide && addAnother}
+        <Button {...buttons[main]} style={styles.action} />
+      </Row>
+    </>
   );
 
   return (
     <FormProvider {...form}>
-      <BackBar title={original ? 'Edit opportunity' : 'New opportunity'}>
-        <Badge label={capitalize(status)} tone={status === 'published' ? 'accent' : 'neutral'} />
+      <BackBar title={stored ? 'Edit opportunity' : 'New opportunity'}>
+        <Badge label={capitalize(status)} tone={status === 'published' ? 'success' : 'neutral'} />
       </BackBar>
-      <ScrollBody footer={footer}>
-        <ItemFields itemId={id} />
-        {original && (
-          <Row wrap gap={0}>
-            <Button
-              kind="plain"
-              icon="copy-outline"
-              label="Duplicate as draft"
-              busy={running === 'duplicate'}
-              onPress={() => duplicate(openCopy)}
-              style={styles.action}
+      <View style={styles.panes}>
+        <ScrollBody footer={footer}>
+          {showsRestored && (
+            <Banner
+              tone="accent"
+              icon="restore"
+              message="Your unsaved changes are back."
+              action={buttons.discard}
             />
-            <Button
-              kind="plainDanger"
-              icon="trash-outline"
-              label="Delete"
-              busy={running === 'delete'}
-              onPress={() => remove(goBack)}
-              style={styles.action}
+          )}
+          {!isKept && (
+            <Banner
+              role="status"
+              message="This device’s storage is full, so your changes won’t survive a restart."
             />
-          </Row>
+          )}
+          {status !== 'draft' && <OpenReports editorId={memberId} itemId={id} />}
+          <ItemFields itemId={id} stored={stored} autoFocus={wide && !stored} />
+          {!wide && <ItemPreview />}
+          {!wide && addAnother}
+          {stored && (
+            <Row wrap gap={0}>
+              <Button kind="plain" icon="copy" {...buttons.duplicate} style={styles.grows} />
+              <Button kind="plainDanger" icon="delete" {...buttons.remove} style={styles.grows} />
+            </Row>
+          )}
+        </ScrollBody>
+        {wide && (
+          <View style={styles.side}>
+            <ScrollBody>
+              <ItemPreview withDetail />
+            </ScrollBody>
+          </View>
         )}
-      </ScrollBody>
+      </View>
     </FormProvider>
   );
 }
 
-const styles = StyleSheet.create({ action: { flexGrow: 1, minWidth: '36%' } });
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row' },
+  // Leaves the preview as wide as a phone.
+  side: { width: 430 },
+  grows: { flexGrow: 1 },
+  action: { flexGrow: 1, minWidth: 112 },
+});

@@ -1,18 +1,23 @@
-import { useFieldArray, useWatch } from 'react-hook-form';
+import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../../config/theme';
-import { BLANK_LINK, DEFAULT_LINK_LABEL } from '../../../domain/item/itemForm';
+import { BLANK_LINK, DEFAULT_LINK_LABEL, hasLink } from '../../../domain/item/itemForm';
 import { ITEM_LIMITS, MAX_LINKS } from '../../../domain/item/itemRules';
-import { useLinkDuplicate } from '../../../state/editor/useLinkDuplicate';
+import { cleanUrl, isInsecure, withHttps } from '../../../domain/item/links';
+import { useLinkDuplicate } from '../../../state/editor/form/useLinkDuplicate';
 import { Banner } from '../../ui/feedback/Banner';
 import { Button } from '../../ui/controls/Button';
 import { Card } from '../../ui/content/Card';
 import { TextField } from '../../forms/TextField';
+import { TidyField } from './TidyField';
 
-function LinkField({ index, itemId, onRemove }) {
+function LinkField({ index, itemId, stored, onRemove }) {
   const name = `links.${index}`;
   const title = `Link ${index + 1}`;
-  const listedAs = useLinkDuplicate(useWatch({ name: `${name}.url` }), itemId);
+  const { setValue } = useFormContext();
+  const url = cleanUrl(useWatch({ name: `${name}.url` }));
+  const listedAs = useLinkDuplicate(url, itemId);
+  const handleUseHttps = () => setValue(`${name}.url`, withHttps(url), { shouldValidate: true });
   return (
     <View style={styles.link}>
       <TextField
@@ -22,14 +27,22 @@ function LinkField({ index, itemId, onRemove }) {
         limit={ITEM_LIMITS.linkLabel}
         next={`${name}.url`}
       />
-      <TextField
+      <TidyField
         name={`${name}.url`}
+        tidy={(typed) => (hasLink(stored, typed) ? typed : cleanUrl(typed))}
         label={`${title} URL`}
         placeholder="https://"
         inputMode="url"
         autoCapitalize="none"
         autoCorrect={false}
       />
+      {isInsecure(url) && (
+        <Banner
+          icon="closed"
+          message="This link isn’t secure."
+          action={{ label: 'Use https', onPress: handleUseHttps }}
+        />
+      )}
       {listedAs && (
         <Banner
           role="status"
@@ -42,7 +55,7 @@ function LinkField({ index, itemId, onRemove }) {
         <Button
           small
           kind="plainDanger"
-          icon="remove-circle-outline"
+          icon="remove"
           label={`Remove ${title.toLowerCase()}`}
           onPress={onRemove}
           style={styles.remove}
@@ -52,7 +65,7 @@ function LinkField({ index, itemId, onRemove }) {
   );
 }
 
-export function LinkFields({ itemId }) {
+export function LinkFields({ itemId, stored }) {
   const { fields, append, remove } = useFieldArray({ name: 'links' });
   return (
     <Card title="Links">
@@ -61,6 +74,7 @@ export function LinkFields({ itemId }) {
           key={id}
           index={index}
           itemId={itemId}
+          stored={stored}
           onRemove={fields.length > 1 && (() => remove(index))}
         />
       ))}

@@ -1,16 +1,17 @@
 import { useQuery } from '@tanstack/react-query';
-import { cleanUrl, urlError } from '../../domain/item/links';
-import { EditorService } from '../../services/supabase/EditorService';
-import { useMember } from '../account/session';
+import { urlError } from '../../../domain/item/links';
+import { EditorService } from '../../../services/supabase/EditorService';
+import { useMember } from '../../account/session';
 
 const TYPING_PAUSE_MS = 400;
 
+const linkDuplicateKey = (memberId, url, itemId) => ['linkDuplicate', memberId, url, itemId];
+
 /** The title of another item that has this link, if there is one. */
-export function useLinkDuplicate(typedUrl, itemId) {
+export function useLinkDuplicate(url, itemId) {
   const memberId = useMember()?.id;
-  const url = cleanUrl(typedUrl);
   const { data } = useQuery({
-    queryKey: ['linkDuplicate', memberId, url, itemId],
+    queryKey: linkDuplicateKey(memberId, url, itemId),
     async queryFn({ signal }) {
       // The next key pressed aborts this query.
       await new Promise((resolve) => setTimeout(resolve, TYPING_PAUSE_MS));

@@ -1,0 +1,79 @@
+import { describeLacks } from '../item/readiness.js';
+import { formatCount, plural } from '../text.js';
+
+const members = (count) => plural(count, 'member');
+
+function describeArchiving({ savers, saversOfOpen }, them) {
+  if (savers === 0) return `No member has saved ${them}, so nobody is told.`;
+  const told =
+    saversOfOpen > 0
+      ? `${plural(saversOfOpen, 'is', 'are')} told that an open item was withdrawn.`
+      : 'Nobody is told.';
+  return `${members(savers)} who saved ${them} will still find ${them} in Favorites. ${told}`;
+}
+
+export const BULK_ACTIONS = {
+  publish: {
+    verb: 'Publish',
+    doing: 'Publishing',
+    done: 'Published',
+    from: 'draft',
+    describe: ({ subscribers }) => `${members(subscribers)} will be notified.`,
+  },
+  archive: {
+    verb: 'Archive',
+    doing: 'Archiving',
+    done: 'Archived',
+    from: 'published',
+    describe: describeArchiving,
+  },
+  restore: {
+    verb: 'Restore',
+    doing: 'Restoring',
+    done: 'Restored',
+    from: 'archived',
+    describe: ({ savers }, them) => `${members(savers)} saved ${them}. Nobody is notified again.`,
+  },
+  delete: {
+    verb: 'Delete',
+    doing: 'Deleting',
+    done: 'Deleted',
+    describe: (audience, them) => `No member has saved ${them}. This can’t be undone.`,
+  },
+};
+
+function reasonToSkip(action, { status, refusal, savers }) {
+  if (action === 'delete') return savers > 0 && `Saved by ${members(savers)}`;
+  if (status !== BULK_ACTIONS[action].from) return `Already ${status}`;
+  return refusal && describeLacks([refusal]);
+}
+
+/** Splits `{ id, title, status, refusal, savers }` into the `ids` that go, and the `skipped`. */
+export function splitForAction(action, items) {
+  const judged = items.map((item) => ({ ...item, reason: reasonToSkip(action, item) }));
+  return {
+    ids: judged.filter(({ reason }) => !reason).map(({ id }) => id),
+    skipped: judged.filter(({ reason }) => reason),
+  };
+}
+
+export function describeReview({ action, ids, skipped, audience }) {
+  const { verb, describe } = BULK_ACTIONS[action];
+  if (ids.length === 0) {
+    const message = skipped.length === 0 ? 'The list has changed meanwhile.' : undefined;
+    return { title: `Nothing to ${verb.toLowerCase()}`, message };
+  }
+  return {
+    title: `${verb} ${plural(ids.length, 'item')}?`,
+    message: describe(audience, ids.length === 1 ? 'it' : 'them'),
+  };
+}
+
+/** What came of a change to `total` items, of which the server confirmed `count`. */
+export function describeOutcome(action, { count, total, error }) {
+  const { done } = BULK_ACTIONS[action];
+  if (count === total) return `${done} ${plural(total, 'item')}`;
+  if (error && count === 0) return error.message;
+  const why = error?.message ?? 'The rest had changed meanwhile.';
+  return `${done} ${formatCount(count)} of ${plural(total, 'item')}. ${why}`;
+}

@@ -1,0 +1,16 @@
+import { useQuery } from '@tanstack/react-query';
+import { DeliveryService } from '../../../services/supabase/DeliveryService';
+
+const audienceKey = (memberId, about) => ['audience', memberId, about];
+
+/** Who hears of this item: those who follow a draft's category, or who saved a published one. */
+export function useAudience(memberId, stored, category) {
+  const status = stored?.status ?? 'draft';
+  const about = status === 'draft' ? { categories: [category] } : { ids: [stored.id] };
+  return useQuery({
+    queryKey: audienceKey(memberId, about),
+    queryFn: () => DeliveryService.countAudience(memberId, about),
+    enabled: Boolean(category) && status !== 'archived',
+    gcTime: 0,
+  }).data;
+}

@@ -1,0 +1,28 @@
+import { useQuery } from '@tanstack/react-query';
+import { ProblemService } from '../../services/supabase/ProblemService';
+import { currentMemberId, resumingAfterSignIn } from '../account/session';
+import { queryClient } from '../app/queryClient';
+import { reloadEditorLists } from './editorList';
+
+const reportsKey = (editorId, itemId) => ['reports', editorId, itemId];
+
+export async function sendReport(itemId, report) {
+  const memberId = currentMemberId();
+  await resumingAfterSignIn(memberId, () => ProblemService.report(memberId, itemId, report));
+  reloadEditorLists();
+}
+
+export const useOpenReports = (editorId, itemId) =>
+  useQuery({
+    queryKey: reportsKey(editorId, itemId),
+    queryFn: () => ProblemService.loadOpen(editorId, itemId),
+    gcTime: 0,
+  });
+
+export async function resolveReport(editorId, itemId, reportId) {
+  const stillOpen = await resumingAfterSignIn(editorId, () =>
+    ProblemService.resolve(editorId, itemId, reportId),
+  );
+  queryClient.setQueryData(reportsKey(editorId, itemId), stillOpen);
+  reloadEditorLists();
+}

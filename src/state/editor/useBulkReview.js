@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { splitForAction } from '../../domain/editor/bulkReview';
+import { OVER_ITEMS } from '../../domain/editor/listViews';
+import { DeliveryService } from '../../services/supabase/DeliveryService';
+import { EditorService } from '../../services/supabase/EditorService';
+import { resumingAfterSignIn } from '../account/session';
+import { useAction } from '../app/useAction';
+import { changeMany } from './bulkChanges';
+import { reloadEditorLists } from './editorList';
+import { deselect, selectedIds } from './selection';
+
+async function loadReview(memberId, action, askedIds) {
+  const countAudience = (ids) => DeliveryService.countAudience(memberId, { ids });
+  const [{ items }, whole] = await Promise.all([
+    EditorService.review(memberId, askedIds),
+    countAudience(askedIds),
+  ]);
+  if (items.length < askedIds.length) {
+    const present = new Set(items.map(({ id }) => id));
+    deselect(askedIds.filter((id) => !present.has(id)));
+  }
+  const { ids, skipped } = splitForAction(
+    action,
+    items.map((item) => ({ ...item, savers: whole.saversByItem[item.id] ?? 0 })),
+  );
+  if (ids.length === 0) reloadEditorLists();
+  // What Delete skips is offered for archiving, so its audience is that of all the items.
+  const audience = skipped.length > 0 && action !== 'delete' ? await countAudience(ids) : whole;
+  return { action, ids, skipped, audience };
+}
+
+/** The review that stands before every change to many items. `loading` names the action asked for. */
+export function useBulkReview(memberId) {
+  const [review, setReview] = useState(null);
+  const [loading, run] = useAction();
+  const open = (name, load) =>
+    run(async () => setReview(await resumingAfterSignIn(memberId, load)), name);
+
+  return {
+    review,
+    loading,
+    close: () => setReview(null),
+
+    reviewSelection: (action) => open(action, () => loadReview(memberId, action, selectedIds())),
+
+    reviewOverItems: () =>
+      open('over', async () => {
+        const { ids } = await EditorService.loadIds(memberId, OVER_ITEMS);
+        return { ...(await loadReview(memberId, 'archive', ids)), onlyOver: true };
+      }),
+
+    /** Carries out each `{ action, ids }` in turn, until one fails. */
+    async confirm(...changes) {
+      setReview(null);
+      for (const change of changes.filter(({ ids }) => ids.length > 0)) {
+        if (!(await changeMany(memberId, change))) return;
+      }
+    },
+  };
+}
