@@ -1,10 +1,8 @@
 import { createMember, insertItem, insertItems, sql } from '../support/backend.js';
-import { fillNewItem } from '../support/editorForm.js';
+import { editItem, fillNewItem, storedItems } from '../support/editorForm.js';
 import { expect, test } from '../support/flowTest.js';
 import { addFavorites, inDays, remove, revokeSessions, rowsOf } from '../support/records.js';
 
-const stored = () =>
-  sql('select title, status, deadline::text from opportunities order by status, title');
 let editor;
 
 test.beforeEach(async ({ app }) => {
@@ -12,12 +10,9 @@ test.beforeEach(async ({ app }) => {
   await app.signIn(editor, 'Editor');
 });
 
-async function edit(app, item) {
-  await app.open(`/editor/${item.id}`);
-  await expect(app.field('Title')).toHaveValue(item.title);
-}
-
-test('acceptance 2: a published grant tops the feed with "closes in 10 days"', async ({ app }) => {
+test('acceptance 2: a published grant tops the feed with "closes in 10 days" @slow', async ({
+  app,
+}) => {
   await insertItem({ title: 'Later', deadline: inDays(30) });
   await fillNewItem(app);
   await expect(app.card('Travel Grant')).toContainText('closes in 10 days');
@@ -37,7 +32,7 @@ test('acceptance 3: an end before the start is refused inline, and the item stay
   await app.fill({ 'Start date': inDays(20), 'End date': inDays(19), Title: 'Travel Grant' });
   await app.press('Publish');
   await expect(app.text('End date must be on or after the start date')).toBeInViewport();
-  expect(await stored()).toMatchObject([{ status: 'draft' }]);
+  expect(await storedItems()).toMatchObject([{ status: 'draft' }]);
 });
 
 test('acceptance 9: a deleted item leaves a member’s Favorites', async ({ app, otherPhone }) => {
@@ -47,7 +42,7 @@ test('acceptance 9: a deleted item leaves a member’s Favorites', async ({ app,
   await phone.signIn(member, 'Favorites');
   await phone.lists([item.title]);
 
-  await edit(app, item);
+  await editItem(app, item);
   await app.press('Delete');
   await app.inDialog('Delete').click();
   await app.sees('Opportunity deleted');
@@ -75,7 +70,7 @@ test('30 February and an http link are refused inline', async ({ app }) => {
   await app.press('Clear deadline');
   await app.fill({ 'Link 1 URL': ' Https://example.org ' });
   await app.press('Save draft');
-  await expect.poll(stored).toMatchObject([{ deadline: null }]);
+  await expect.poll(storedItems).toMatchObject([{ deadline: null }]);
 });
 
 test.describe('in Almaty', () => {
@@ -84,7 +79,7 @@ test.describe('in Almaty', () => {
     await page.clock.setFixedTime('2026-01-07T00:30+05:00');
     await fillNewItem(app, { Deadline: '2027-02-01' });
     await app.press('Publish');
-    await expect.poll(stored).toMatchObject([{ deadline: '2027-02-01' }]);
+    await expect.poll(storedItems).toMatchObject([{ deadline: '2027-02-01' }]);
   });
 });
 
@@ -97,8 +92,8 @@ for (const call of ['save_opportunity', 'v1/publish']) {
     await mend();
     await app.fill({ Title: 'Travel Grant 2' });
     await app.button('Publish').dblclick();
-    await app.sees('Write and publish');
-    expect(await stored()).toMatchObject([{ title: 'Travel Grant 2', status: 'published' }]);
+    await expect(app.field('Title')).toBeHidden();
+    expect(await storedItems()).toMatchObject([{ title: 'Travel Grant 2', status: 'published' }]);
     expect(await rowsOf('notices', editor)).toHaveLength(1);
   });
 }
@@ -115,7 +110,7 @@ test('one tap publishes over a connection that breaks, and the list shows it at 
   await app.press('Publish');
   await app.sees('Published. Members are being notified.');
   await app.lists(['Travel Grant']);
-  expect(await stored()).toMatchObject([{ status: 'published' }]);
+  expect(await storedItems()).toMatchObject([{ status: 'published' }]);
   expect(await rowsOf('notices', editor)).toHaveLength(1);
 });
 
@@ -134,14 +129,14 @@ test('the form is kept offline, on leaving, and through an expired session', asy
   await expect(app.field('Title')).toHaveValue('Travel Grant');
   await app.press('Publish');
   await app.submitSignIn(editor);
-  await app.sees('Write and publish');
-  expect(await stored()).toMatchObject([{ status: 'published' }]);
+  await expect(app.field('Title')).toBeHidden();
+  expect(await storedItems()).toMatchObject([{ status: 'published' }]);
 });
 
 test('another editor’s change is never overwritten silently', async ({ app }) => {
   const item = await insertItem();
   const renameElsewhere = (title) => sql('update opportunities set title = $1', [title]);
-  await edit(app, item);
+  await editItem(app, item);
   await app.fill({ Title: 'Mine' });
   await renameElsewhere('Theirs');
   await app.press('Save changes');
@@ -152,18 +147,18 @@ test('another editor’s change is never overwritten silently', async ({ app }) 
   await renameElsewhere('Theirs again');
   await app.press('Save changes');
   await app.sees('Another editor changed this item');
-  expect(await stored()).toMatchObject([{ title: 'Theirs again' }]);
+  expect(await storedItems()).toMatchObject([{ title: 'Theirs again' }]);
   await app.press('Overwrite with mine');
-  await expect.poll(stored).toMatchObject([{ title: 'Mine' }]);
+  await expect.poll(storedItems).toMatchObject([{ title: 'Mine' }]);
 });
 
 test('an item deleted meanwhile can be kept as a draft', async ({ app }) => {
   const item = await insertItem();
-  await edit(app, item);
+  await editItem(app, item);
   await remove(item);
   await app.press('Save changes');
   await app.press('Save as a new draft');
-  await expect.poll(stored).toMatchObject([{ title: item.title, status: 'draft' }]);
+  await expect.poll(storedItems).toMatchObject([{ title: item.title, status: 'draft' }]);
 });
 
 test('a known link warns and does not block; a known title does neither', async ({ app }) => {
@@ -198,10 +193,10 @@ test('an item takes up to five links, in order', async ({ app, page }) => {
   await expect(page.getByRole('link')).toContainText(['Apply', 'Page 2', 'Page 4', 'Page 5']);
 });
 
-test('Archive and Restore update the editor’s own lists, and notify nobody', async ({ app }) => {
+test('Archive and Restore update the editor’s own lists, and leave no notice', async ({ app }) => {
   const item = await insertItem({ links: [] });
   await addFavorites(editor, [item]);
-  await edit(app, item);
+  await editItem(app, item);
   await app.press('Archive');
   await app.openTab('Feed');
   await app.sees('No opportunities yet');
@@ -216,13 +211,14 @@ test('Archive and Restore update the editor’s own lists, and notify nobody', a
   expect(await rowsOf('notices', editor)).toEqual([]);
 });
 
-test('"Duplicate as draft" copies all but the dates', async ({ app }) => {
+test('"Duplicate as draft" can copy all but the dates', async ({ app }) => {
   const item = await insertItem();
-  await edit(app, item);
+  await editItem(app, item);
   await app.press('Duplicate as draft');
+  await app.press('Leave dates empty');
   await app.sees('Save draft');
   await expect(app.field('Link 1 URL')).toHaveValue(item.links[0].url);
-  expect(await stored()).toEqual([
+  expect(await storedItems()).toEqual([
     { title: item.title, status: 'draft', deadline: null },
     { title: item.title, status: 'published', deadline: item.deadline },
   ]);

@@ -1,11 +1,12 @@
 import { checkAccountFields } from '../../src/domain/account/accountRules.js';
+import { datesAYearOn } from '../../src/domain/editor/copyDates.js';
 import { BLANK_LINK, checkItemForm, toFormValues } from '../../src/domain/item/itemForm.js';
-import { anItem } from '../support/items.js';
+import { anItem, TODAY } from '../support/items.js';
 
-const check = (changes, publishing = true) =>
+const check = (changes, publishing = true, stored) =>
   checkItemForm(
     { ...toFormValues(anItem({ deadline: '2027-02-01' })), ...changes },
-    { publishing },
+    { publishing, stored, today: TODAY },
   );
 const withUrl = (url) => ({ links: [{ label: 'Apply', url }] });
 
@@ -32,6 +33,41 @@ test.each([
   ['startDate', '0027-02-01'],
 ])('a bad %s is refused, even in a draft (%#)', (field, value) => {
   expect(Object.keys(check({ [field]: value }, false).errors)).toEqual([field]);
+});
+
+test('only publishing a draft refuses what is over', () => {
+  const ended = { deadline: '', startDate: '2027-01-01', endDate: '2027-01-06' };
+  expect(Object.keys(check({ deadline: '2027-01-06' }).errors)).toEqual(['deadline']);
+  expect(Object.keys(check(ended).errors)).toEqual(['endDate']);
+  expect(check({ deadline: TODAY }).errors).toEqual({});
+  expect(check({ ...ended, endDate: '' }).errors).toEqual({});
+  expect(check(ended, false, anItem()).errors).toEqual({});
+});
+
+test('a published item keeps its description, and a link if it had one', () => {
+  const bare = { description: '', links: [BLANK_LINK] };
+  expect(Object.keys(check(bare, false, anItem()).errors)).toEqual(['description', 'links.0.url']);
+  expect(Object.keys(check(bare, false, anItem({ links: [] })).errors)).toEqual(['description']);
+});
+
+test('Rolling stands for a date, and drops the hidden deadline', () => {
+  expect(check({ rolling: true, deadline: 'impossible' })).toMatchObject({
+    values: { rolling: true, deadline: null },
+  });
+  expect(check({ rolling: true }).errors).toEqual({});
+});
+
+test('a stored link that ends in a full stop is left alone', () => {
+  const { links } = withUrl('https://example.org/wiki/Kestrel_Inc.');
+  expect(check({ links }, false, anItem({ links })).values.links).toEqual(links);
+});
+
+test('a year on from 29 February is 28 February', () => {
+  expect(datesAYearOn(anItem({ deadline: '2028-02-29' }))).toEqual({
+    deadline: '2029-02-28',
+    startDate: null,
+    endDate: null,
+  });
 });
 
 test('lengths count characters as the database does', () => {

@@ -8,6 +8,7 @@ import { useEditorFilters } from '../app/filters';
 import { announceItems, onItemChanges } from '../app/itemChanges';
 import { queryClient } from '../app/queryClient';
 import { usePagedQuery } from '../app/usePagedQuery';
+import { reloadNotices } from '../notices/notices';
 import { clearSelection, deselect, select } from './selection';
 
 const editorKey = (...parts) => ['editor', ...parts];
@@ -70,6 +71,7 @@ export function noteOwnChanges(changes) {
   deselect(changes.filter(({ item }) => item?.status !== status).map(({ id }) => id));
   placeInLists(changes);
   announceItems(changes);
+  if (changes.some(({ item }) => item?.status !== 'draft')) reloadNotices();
   reloadEditorLists();
 }
 

@@ -18,16 +18,16 @@ const ALREADY_THERE = {
 
 /**
  * What the form's buttons do. Each gives a true value when the form has nothing left to hold.
- * `validate({ publishing })` gives the form's content, or shows its errors.
+ * `validate({ moveTo, asDraft })` gives the form's content, or shows its errors.
  */
 export function createFormActions({ memberId, form, saver, validate }) {
   const typedContent = () => contentKey(form.getValues());
-  const hasChanges = () => typedContent() !== saver.state.getState().savedContent;
+  const hasChanges = () => saver.isUnsaved(form.getValues());
   let copySaver = null;
 
   /** Gives 'saved', 'remade' for a deleted item kept as a draft, or nothing if the form stays. */
   async function store(moveTo) {
-    const content = await validate({ publishing: saver.status() === 'draft' && Boolean(moveTo) });
+    const content = await validate({ moveTo });
     if (!content) return undefined;
     const reply = await saver.store(content, moveTo);
     if (reply.outcome === 'saved') return 'saved';
@@ -97,5 +97,5 @@ export function createFormActions({ memberId, form, saver, validate }) {
     return finish('Opportunity deleted');
   }
 
-  return { hasChanges, save, duplicate, remove };
+  return { save, duplicate, remove };
 }

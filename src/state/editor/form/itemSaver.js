@@ -86,5 +86,7 @@ export function createItemSaver(memberId, { stored = null, unsaved } = {}) {
     noteOwnChanges([{ id, item: null }]);
   }
 
-  return { id, state, status, accept, store, move, remove };
+  const isUnsaved = (typed) => contentKey(typed) !== state.getState().savedContent;
+
+  return { id, state, status, isUnsaved, accept, store, move, remove };
 }

@@ -38,7 +38,10 @@ export const keepUnsavedForm = (memberId, routeId, form) =>
   folderOf(memberId).write({ [routeId]: JSON.parse(JSON.stringify(form, shorten)) });
 
 export async function forgetUnsavedForm(memberId, routeId) {
-  await folderOf(memberId).write({ [routeId]: undefined });
+  // A failing disk must not hold the editor on the form. At worst the text is offered again.
+  await folderOf(memberId)
+    .write({ [routeId]: undefined })
+    .catch(() => {});
   queryClient.invalidateQueries({ queryKey: unsavedFormsKey(memberId) });
 }
 

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useStore } from 'zustand';
 import { checkItemForm, toFormValues } from '../../../domain/item/itemForm';
 import { useDevice } from '../../app/device';
@@ -6,83 +6,49 @@ import { useAction } from '../../app/useAction';
 import { useCheckedForm } from '../../app/useCheckedForm';
 import { createFormActions } from './formActions';
 import { createItemSaver } from './itemSaver';
-import { forgetUnsavedForm, keepUnsavedForm } from './unsavedForms';
+import { useUnsavedChanges } from './useUnsavedChanges';
 
-/** Follows the form, and keeps it on the device for as long as it has unsaved changes. */
-function useUnsavedChanges(memberId, routeId, { form, saver, actions }) {
-  const [hasChanges, setHasChanges] = useState(actions.hasChanges);
-  const [isKept, setIsKept] = useState(true);
-  const { subscribe, getValues } = form;
+/** The rules of the button that was pressed last go on applying while the editor types. */
+function createRules(saver) {
+  let pressed = {};
+  return {
+    check(typed) {
+      const { stored } = saver.state.getState();
+      return checkItemForm(typed, {
+        publishing: pressed.moveTo === 'published' && saver.status() === 'draft',
+        stored: pressed.asDraft ? { ...stored, status: 'draft' } : stored,
+        today: useDevice.getState().today,
+      });
+    },
 
-  useEffect(() => {
-    function follow() {
-      const changed = actions.hasChanges();
-      const { version, ownContent } = saver.state.getState();
-      setHasChanges(changed);
-      const written = changed
-        ? keepUnsavedForm(memberId, routeId, {
-            id: saver.id,
-            version,
-            ownContent,
-            values: getValues(),
-          })
-        : forgetUnsavedForm(memberId, routeId);
-      written.then(
-        () => setIsKept(true),
-        () => setIsKept(!changed),
-      );
-    }
-    follow();
-    const stops = [
-      subscribe({ formState: { values: true }, callback: follow }),
-      saver.state.subscribe(follow),
-    ];
-    return () => stops.forEach((stop) => stop());
-  }, [memberId, routeId, subscribe, getValues, saver, actions]);
-
-  return { hasChanges, isKept };
+    async validate(form, button) {
+      pressed = button;
+      let content;
+      await form.handleSubmit((valid) => {
+        content = valid;
+      })();
+      return content;
+    },
+  };
 }
 
 /** The editor's form, opened on what useFormStart gave. */
 export function useItemForm(memberId, routeId, start) {
   const [saver] = useState(() => createItemSaver(memberId, start));
-  const stored = useStore(saver.state, (state) => state.stored);
-  const [running, run] = useAction();
-  // The rules of the button that was pressed last go on applying while the editor types.
-  const rules = useRef({});
-
-  function check(typed) {
-    const { publishing, asDraft } = rules.current;
-    const item = saver.state.getState().stored;
-    const { today } = useDevice.getState();
-    return checkItemForm(typed, {
-      publishing,
-      today,
-      stored: asDraft ? { ...item, status: 'draft' } : item,
-    });
-  }
-  const form = useCheckedForm(check, {
+  const [rules] = useState(() => createRules(saver));
+  const form = useCheckedForm(rules.check, {
     defaultValues: toFormValues(start.unsaved?.values ?? start.stored),
   });
-
-  async function validate(pressed) {
-    rules.current = pressed;
-    let content;
-    await form.handleSubmit((valid) => {
-      content = valid;
-    })();
-    return content;
-  }
-  const [actions] = useState(() => createFormActions({ memberId, form, saver, validate }));
-
-  return {
-    ...useUnsavedChanges(memberId, routeId, { form, saver, actions }),
-    form,
-    id: saver.id,
-    stored,
-    actions,
-    running,
-    run,
-    forget: () => forgetUnsavedForm(memberId, routeId),
-  };
+  const [actions] = useState(() =>
+    createFormActions({
+      memberId,
+      form,
+      saver,
+      validate: (button) => rules.validate(form, button),
+    }),
+  );
+  const stored = useStore(saver.state, (state) => state.stored);
+  const changes = useUnsavedChanges(memberId, routeId, form, saver);
+  const [running, run] = useAction();
+  return { ...changes, form, id: saver.id, stored, actions, running, run };
 }
