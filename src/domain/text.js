@@ -15,7 +15,8 @@ export const cleanParagraphs = (text) =>
   visibleText(text).replace(/\r\n?|[\v\f\u2028\u2029]/g, '\n');
 
 /** Counts as Postgres does, so an emoji is one character. */
-export const countCharacters = (text) => [...(text ?? '')].length;
+export const countCharacters = (text) =>
+  (text ?? '').replace(/[\ud800-\udbff][\udc00-\udfff]/g, '.').length;
 
 export const formatCount = (count) => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
 

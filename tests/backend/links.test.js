@@ -1,5 +1,5 @@
 import { domainToASCII } from 'node:url';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { linkKey } from '../../src/domain/item/linkKey.js';
 import { clearItems, createMember, insertItem, sql } from '../support/backend.js';
 import { BROKEN_RULE, dataOf, errorCodeOf, readItem } from './helpers.js';

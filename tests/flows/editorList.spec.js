@@ -33,7 +33,7 @@ test('all that match are published in one call, and the rest are named with the 
   await app.search('camp');
   await tick(app, 'Select all that match');
   await app.sees('26 selected');
-  await app.button('Publish').dblclick();
+  await app.press('Publish');
   await expect(dialog(app)).toContainText(
     /Publish 25 items\?.* will be notified.*Camp without a linkNeeds a link/,
   );
