@@ -1,4 +1,5 @@
 // The session that the device keeps. SignInService gets a new one.
+import { oneAtATime } from '../../domain/oneAtATime';
 import { isText, shaped } from '../../domain/shapes';
 import { DiskService } from '../device/DiskService';
 import { connectAuth } from './connection/authConnection';
@@ -32,6 +33,8 @@ export const isSession = shaped({
 const isRefusal = (reply) =>
   [reply?.code, reply?.error_code, reply?.error].some((code) => REFUSALS.includes(code));
 
+// A sign-out that is still waiting for the server must not remove the next member's session.
+const inOrder = oneAtATime();
 let connection = null;
 
 function withSession(call, signal) {
@@ -68,17 +71,21 @@ export const AuthService = {
   },
 
   /** Replaces the device's session with `stored`, which is one as the SDK stores it. */
-  async keepSession(stored) {
-    const { storage, storageKey } = DiskService.sessionStorage;
-    connection?.retire();
-    await storage.setItem(storageKey, stored).catch(throwAsStorageFailure);
-  },
+  keepSession: (stored) =>
+    inOrder(async () => {
+      const { storage, storageKey } = DiskService.sessionStorage;
+      connection?.retire();
+      await storage.setItem(storageKey, stored).catch(throwAsStorageFailure);
+    }),
 
   /** Tells the server when it can be reached, and forgets the session either way. */
-  async signOut() {
-    const tellServer = (signal) => withSession((auth) => auth.signOut({ scope: 'local' }), signal);
-    if (readConnection().online) await withTimeLimit(tellServer, SIGN_OUT_LIMIT_MS).catch(() => {});
-    connection?.retire();
-    await DiskService.forgetSession().catch(throwAsStorageFailure);
-  },
+  signOut: () =>
+    inOrder(async () => {
+      const tellServer = (signal) =>
+        withSession((auth) => auth.signOut({ scope: 'local' }), signal);
+      if (readConnection().online)
+        await withTimeLimit(tellServer, SIGN_OUT_LIMIT_MS).catch(() => {});
+      connection?.retire();
+      await DiskService.forgetSession().catch(throwAsStorageFailure);
+    }),
 };

@@ -4,6 +4,7 @@ import { SignInService } from '../../../services/supabase/SignInService';
 import { showToast } from '../../app/toast';
 import { useAction } from '../../app/useAction';
 import { useCheckedForm } from '../../app/useCheckedForm';
+import { saveFavorite } from '../../favorites/hearts';
 import { enterAccount } from '../account';
 import { useSession } from '../session';
 import { STEPS } from './steps';
@@ -50,6 +51,7 @@ export function useSignInFlow(prompt, onSignedIn) {
     if (!outcome.member) return moveTo(outcome);
     await visit.keep();
     await enterAccount(outcome.member);
+    if (prompt?.intent) saveFavorite(prompt.intent.saveItem);
     if (!closed.current) onSignedIn();
   }
 
