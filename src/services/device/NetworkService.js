@@ -3,14 +3,14 @@ import NetInfo from '@react-native-community/netinfo';
 // The default reachability check calls Google. Our own calls show whether the server answers.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
-let online = true;
+let connected = true;
 
 export const NetworkService = {
-  isOnline: () => online,
+  isConnected: () => connected,
 
   onChange: (listener) =>
     NetInfo.addEventListener(({ isConnected }) => {
-      online = isConnected !== false;
+      connected = isConnected !== false;
       listener();
     }),
 

@@ -2,7 +2,7 @@
 const EVENTS = ['online', 'offline'];
 
 export const NetworkService = {
-  isOnline: () => navigator.onLine,
+  isConnected: () => navigator.onLine,
 
   onChange(listener) {
     EVENTS.forEach((name) => window.addEventListener(name, listener));

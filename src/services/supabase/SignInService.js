@@ -1,6 +1,7 @@
 import { isText, shaped } from '../../domain/shapes';
 import { AuthService, isSession } from './AuthService';
 import { connectAuth } from './connection/authConnection';
+import { probe } from './connection/probe';
 import { retryingFetch } from './connection/retryingFetch';
 import { callServer } from './connection/serverCall';
 import { signInError } from './signInErrors';
@@ -72,6 +73,8 @@ function beginVisit() {
 
     /** `purpose` is 'email' (one-time sign-in), 'signup' or 'recovery'. */
     async sendCode(purpose, email) {
+      // Auth's receipt is an empty object, which a portal could send as well.
+      await callServer(probe);
       await ask((auth) => MAILERS[purpose](auth, email), { expect: isMailReceipt, mails: true });
     },
 

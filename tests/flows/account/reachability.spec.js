@@ -49,6 +49,20 @@ for (const [kind, reply] of Object.entries({
   });
 }
 
+test('a portal’s empty list or null is not taken for “no items” or “deleted”', async ({ app }) => {
+  const item = await insertItem();
+  await app.open();
+  await app.lists([item.title]);
+  await answerCalls(app, '', { json: [] });
+  await app.foreground();
+  await app.sees('Offline');
+  await answerCalls(app, '', { contentType: 'application/json', body: 'null' });
+  await Promise.all([app.page.waitForResponse(/get_opportunity/), app.openCard(item.title)]);
+  await app.sees(item.description);
+  await app.press('Back');
+  await app.lists([item.title]);
+});
+
 test('one failing call is not “offline”, and is repeated by itself, but not at once', async ({
   app,
   page,

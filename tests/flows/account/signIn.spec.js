@@ -184,9 +184,9 @@ test('closing Sign in during a slow request leaves a guest, with no session', as
   expect((await app.storedKeys()).join()).not.toMatch(/session|member/);
 });
 
-test('a portal’s “OK” is not taken for a sent code', async ({ app, page }) => {
+test('a portal’s empty reply is not taken for a sent code', async ({ app, page }) => {
   await startSignIn(app, 'Email me a code');
-  await answerCalls(app, '/auth/', { json: { status: 'Please log in' } });
+  await answerCalls(app, '', { json: {} });
   await sendCode(app, newAddress());
   await expect(page.getByRole('alert')).toContainText('Couldn’t reach Foothold');
 });

@@ -3,9 +3,10 @@ import { ServiceError } from './errors';
 import { dataApiError, functionError } from './failedReplies';
 import { retryingFetch } from './retryingFetch';
 import { callServer } from './serverCall';
-import { sessionlessClient } from './supabaseClient';
+import { onlyDataApiReplies, sessionlessClient } from './supabaseClient';
 
-const dataClient = sessionlessClient(retryingFetch);
+const dataClient = sessionlessClient(onlyDataApiReplies(retryingFetch));
+const functionClient = sessionlessClient(retryingFetch);
 let handleRefusedSession = () => {};
 
 // A reply of another shape is not our server's, but a portal's or a proxy's.
@@ -21,7 +22,8 @@ async function runQuery(query, signal, expect) {
 }
 
 async function runFunction(name, options, expect) {
-  const { data, error, response } = await (await dataClient()).functions.invoke(name, options);
+  const { functions } = await functionClient();
+  const { data, error, response } = await functions.invoke(name, options);
   if (error) throw functionError(response?.status, await response?.json().catch(() => null));
   return checked(data, expect);
 }

@@ -14,7 +14,7 @@ const KIND_BY_STATUS = {
 const KIND_BY_SQL_STATE = { 42501: 'refused', P0002: 'gone' };
 
 const isSqlState = (code) => isText(code) && /^(?=.*\d)[0-9A-Z]{5}$/.test(code);
-const isDataApiError = shaped({
+export const isDataApiError = shaped({
   code: (code) => isSqlState(code) || /^PGRST/.test(code),
   message: isText,
 });

@@ -1,8 +1,7 @@
 // One idea of "online": the device has a network, and the server answers over it.
 import { NetworkService } from '../../device/NetworkService';
 import { WrongKeyError } from './errors';
-import { dataApiError } from './failedReplies';
-import { sessionlessClient } from './supabaseClient';
+import { probe } from './probe';
 import { withTimeLimit } from './timeLimit';
 
 const PROBE_LIMIT_MS = 6000;
@@ -10,95 +9,91 @@ const PAUSE_WHILE_DOWN_MS = 4000;
 // A call that keeps failing on a server that answers is not repeated any faster than this.
 const PAUSE_WHILE_UP_MS = 12_000;
 
-const probeClient = sessionlessClient((url, init) => fetch(url, init));
+const ANSWERING = { answers: true, keyProblem: null };
 
-let server = { answers: true, keyProblem: null };
+let server = ANSWERING;
+let answerCount = 0;
 let watcher = null;
-let probing = null;
-let returnTimer = null;
+let isProbing = false;
+let timer = null;
 
 export const readConnection = () => ({
-  online: NetworkService.isOnline() && server.answers,
+  online: NetworkService.isConnected() && server.answers,
   keyProblem: server.keyProblem,
 });
 
-function setServer(answers, keyProblem = null) {
-  if (answers === server.answers && keyProblem === server.keyProblem) return;
-  const isBack = answers && !keyProblem;
-  server = { answers, keyProblem };
-  watcher?.onChange();
-  if (isBack) announceReturn();
+function stopTimer() {
+  clearTimeout(timer);
+  timer = null;
 }
 
 function announceReturn() {
-  stopWaiting();
+  stopTimer();
   watcher?.onReturn();
 }
 
-function stopWaiting() {
-  clearTimeout(returnTimer);
-  returnTimer = null;
+function setServer(next) {
+  stopTimer();
+  server = next;
+  watcher?.onChange();
 }
 
-async function askForNothing(signal) {
-  const query = (await probeClient()).from('opportunities').select('id').limit(0);
-  const { data, error, status } = await query.retry(false).abortSignal(signal);
-  if (!Array.isArray(data) || data.length > 0) throw dataApiError(status, error);
+export function noteAnswer() {
+  answerCount += 1;
+  if (server === ANSWERING) return;
+  setServer(ANSWERING);
+  announceReturn();
 }
-
-function handleFailedProbe(error) {
-  if (error instanceof WrongKeyError) return noteFailure(error);
-  if (!NetworkService.isOnline()) return;
-  setServer(false);
-  stopWaiting();
-  if (watcher) returnTimer = setTimeout(probeServer, PAUSE_WHILE_DOWN_MS);
-}
-
-/** One call can fail or be slow for its own reasons. The smallest possible one decides. */
-export function probeServer() {
-  if (!watcher || !NetworkService.isOnline()) return;
-  probing ??= withTimeLimit(askForNothing, PROBE_LIMIT_MS)
-    .then(noteAnswer, handleFailedProbe)
-    .finally(() => {
-      probing = null;
-    });
-}
-
-export const noteAnswer = () => setServer(true);
 
 export function noteFailure(error) {
+  if (!watcher) return;
   if (error instanceof WrongKeyError) {
-    stopWaiting();
-    return setServer(true, error.message);
+    setServer({ answers: true, keyProblem: error.message });
+  } else if (['offline', 'server'].includes(error.kind) && readConnection().online) {
+    timer ??= setTimeout(announceReturn, PAUSE_WHILE_UP_MS);
+    checkServer();
   }
-  if (!watcher || !['offline', 'server'].includes(error.kind) || !readConnection().online) return;
-  returnTimer ??= setTimeout(announceReturn, PAUSE_WHILE_UP_MS);
-  probeServer();
+}
+
+function noteSilence() {
+  if (!watcher) return;
+  setServer({ answers: false, keyProblem: null });
+  timer = setTimeout(checkServer, PAUSE_WHILE_DOWN_MS);
+}
+
+/** One call can fail or be slow for its own reasons, so the smallest possible one decides. */
+export async function checkServer() {
+  if (isProbing || !watcher || !NetworkService.isConnected()) return;
+  isProbing = true;
+  const countBefore = answerCount;
+  const error = await withTimeLimit(probe, PROBE_LIMIT_MS).catch((failure) => failure);
+  isProbing = false;
+  if (!error) noteAnswer();
+  else if (error instanceof WrongKeyError) noteFailure(error);
+  else if (answerCount === countBefore) noteSilence();
 }
 
 /**
- * Calls `onChange` when `readConnection()` changes, and `onReturn` when what failed is worth trying
- * again. The server is probed only while somebody watches. Gives the function that stops it.
+ * Calls `onChange` when `readConnection()` may have changed, and `onReturn` when what failed is worth
+ * trying again. The server is probed only while somebody watches. Gives the function that stops it.
  */
 export function watchReachability({ onChange, onReturn }) {
   watcher = { onChange, onReturn };
-  let wasConnected = NetworkService.isOnline();
+  let wasConnected = NetworkService.isConnected();
 
   const stopNetwork = NetworkService.onChange(() => {
-    const isConnected = NetworkService.isOnline();
+    const isConnected = NetworkService.isConnected();
     if (isConnected === wasConnected) return;
     wasConnected = isConnected;
     // A new network is trusted until a call over it fails.
-    server = { ...server, answers: true };
-    stopWaiting();
-    onChange();
-    if (isConnected) onReturn();
+    answerCount += 1;
+    setServer(ANSWERING);
+    if (isConnected) announceReturn();
   });
 
   return () => {
     stopNetwork();
-    stopWaiting();
     watcher = null;
-    server = { answers: true, keyProblem: null };
+    setServer(ANSWERING);
   };
 }

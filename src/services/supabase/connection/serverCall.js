@@ -1,6 +1,6 @@
 import { NetworkService } from '../../device/NetworkService';
 import { ServiceError } from './errors';
-import { noteAnswer, noteFailure, probeServer } from './reachability';
+import { checkServer, noteAnswer, noteFailure } from './reachability';
 import { withTimeLimit } from './timeLimit';
 
 // A call that hangs must turn into Retry within ten seconds.
@@ -10,8 +10,8 @@ const SLOW_MS = 3000;
 
 /** Runs `work(signal)` within a time limit, and learns from it whether the server is reachable. */
 export async function callServer(work, limitMs = CALL_LIMIT_MS) {
-  if (!NetworkService.isOnline()) throw new ServiceError('offline');
-  const slowTimer = setTimeout(probeServer, SLOW_MS);
+  if (!NetworkService.isConnected()) throw new ServiceError('offline');
+  const slowTimer = setTimeout(checkServer, SLOW_MS);
   try {
     const result = await withTimeLimit(work, limitMs);
     noteAnswer();

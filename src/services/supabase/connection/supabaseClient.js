@@ -10,12 +10,18 @@ export async function openClient(options) {
   return createClient(AppService.reachableUrl(settings.url), settings.key, options);
 }
 
-// The SDK would read a portal's empty 200 or 404 as a success with no data.
-function requireJson(response) {
-  const isJson = response.headers.get('content-type')?.includes('json');
-  if ([200, 404].includes(response.status) && !isJson) throw new ServiceError('offline');
+/**
+ * A portal's `[]`, `null` or empty 404 would pass for "no rows". Every success of the data API has
+ * a Content-Range, which is also where the SDK reads counts from.
+ */
+export const onlyDataApiReplies = (send) => async (url, init) => {
+  const response = await send(url, init);
+  const { ok, status, headers } = response;
+  const isJson = headers.get('content-type')?.includes('json');
+  if (ok ? !headers.has('content-range') : status === 404 && !isJson)
+    throw new ServiceError('offline');
   return response;
-}
+};
 
 /**
  * Gives a function that opens one client, which sends through `send`. The client knows no session:
@@ -26,7 +32,7 @@ export function sessionlessClient(send) {
   return async () => {
     client ??= await openClient({
       accessToken: async () => null,
-      global: { fetch: (url, init) => send(url, init).then(requireJson) },
+      global: { fetch: send },
     });
     return client;
   };
