@@ -47,6 +47,7 @@ export const ICONS = {
   signOut: 'log-out-outline',
   report: 'flag-outline',
   markAllRead: 'checkmark-done',
+  test: 'pulse-outline',
   options: 'options-outline',
 
   date: 'calendar-clear-outline',

@@ -4,6 +4,7 @@ import { Platform, StyleSheet } from 'react-native';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { DetailScreen } from '../screens/DetailScreen';
 import { EditorFormScreen } from '../screens/editor/EditorFormScreen';
+import ImportScreen from '../screens/editor/ImportScreen';
 import { PrivacyScreen } from '../screens/account/PrivacyScreen';
 import { SignInScreen } from '../screens/account/SignInScreen';
 import { settleSignIn } from '../state/account/account';
@@ -43,6 +44,7 @@ export const StackNavigator = memo(function StackNavigator() {
         getId={byItem}
         options={{ title: 'Editor' }}
       />
+      <Stack.Screen name="Import" getComponent={() => ImportScreen} />
       <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
       <Stack.Screen
         name="SignIn"

@@ -16,6 +16,7 @@ export const linking = {
         },
       },
       Detail: 'opportunity/:id',
+      Import: 'editor/import',
       EditorForm: 'editor/:id',
       Privacy: 'privacy',
       SignIn: 'sign-in',

@@ -2,6 +2,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { AccessibilityInfo, Platform, Share } from 'react-native';
+import app from '../../app.json';
 import { DateInput } from '../../src/components/forms/DateInput';
 import { FeedCard } from '../../src/components/feed/FeedCard';
 import { RefreshButton } from '../../src/components/ui/controls/RefreshButton';
@@ -9,7 +10,7 @@ import { SwitchRow } from '../../src/components/forms/SwitchRow';
 import { ToastHost } from '../../src/components/ui/overlays/ToastHost';
 import { ErrorScreen } from '../../src/screens/ErrorScreen';
 import { SetupScreen } from '../../src/screens/SetupScreen';
-import { useFavorites } from '../../src/state/favorites/favorites';
+import { enterAccount } from '../../src/state/account/account';
 import { hideToast, showToast } from '../../src/state/app/toast';
 import { anItem } from '../support/items.js';
 import { renderOnPhone } from '../support/renderOnPhone.js';
@@ -18,7 +19,8 @@ const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
 jest.useFakeTimers();
 
-test('a heart announces its action and title, and redraws its card alone', () => {
+test('a heart announces its action and title, and redraws its card alone', async () => {
+  await enterAccount({ id: 'reader', email: 'reader@example.org' });
   const items = [anItem({ title: 'Math Camp' }), anItem({ title: 'Art School' })];
   const onRender = jest.fn();
   renderOnPhone(
@@ -32,7 +34,7 @@ test('a heart announces its action and title, and redraws its card alone', () =>
   );
   expect(screen.getByRole('button', { name: 'Save Math Camp' })).toBeOnTheScreen();
   onRender.mockClear();
-  act(() => useFavorites.setState({ waiting: { [items[0].id]: { item: items[0], saved: true } } }));
+  press('Save Math Camp');
   expect(screen.getByRole('button', { name: 'Remove Math Camp from favorites' })).toBeOnTheScreen();
   expect(onRender.mock.calls.map(([id]) => id)).toEqual(['Math Camp']);
 });
@@ -83,5 +85,7 @@ test('the error screen shares its report through the system', () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({});
   renderOnPhone(<ErrorScreen error={new RangeError('reader@example.org')} />);
   press('Share report');
-  expect(share.mock.lastCall[0].message).toContain(`Foothold 1.0.0 (${Platform.OS})\nRangeError`);
+  expect(share.mock.lastCall[0].message).toContain(
+    `Foothold ${app.expo.version} (${Platform.OS})\nRangeError`,
+  );
 });

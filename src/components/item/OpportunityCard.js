@@ -49,6 +49,7 @@ export function OpportunityCard({
   onPress,
   corner,
   badge,
+  footer,
   day = leadingDay(item),
   ...marks
 }) {
@@ -86,6 +87,7 @@ export function OpportunityCard({
             {badge}
           </View>
         </View>
+        {footer && <View style={[styles.footer, { borderColor: colors.line }]}>{footer}</View>}
       </Card>
       {corner && <View style={styles.corner}>{corner}</View>}
     </View>
@@ -94,7 +96,7 @@ export function OpportunityCard({
 
 const styles = StyleSheet.create({
   grows: { flexGrow: 1 },
-  card: { flexDirection: 'row', alignItems: 'flex-start', padding: space.row },
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', padding: space.row },
   ended: {
     alignItems: 'center',
     paddingVertical: 8,
@@ -115,5 +117,6 @@ const styles = StyleSheet.create({
     marginTop: 2,
     alignContent: 'center',
   },
+  footer: { width: '100%', gap: 4, paddingTop: 8, borderTopWidth: 1 },
   category: { marginRight: 4 },
 });
