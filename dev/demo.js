@@ -1,8 +1,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
-import path from 'node:path';
 import { parseArgs } from 'node:util';
+import { typedPath } from '../scripts/lib/import/sheetFile.js';
 import { startSupabase, stopSupabase } from '../scripts/lib/localSupabase.js';
 import { runScript } from '../scripts/lib/runScript.js';
 import { daysBetween, isDay, localToday } from '../src/domain/dates.js';
@@ -15,7 +15,7 @@ import { sampleItems } from './sampleItems.js';
 
 const USAGE = `npm run demo -- [options]
 
-  --data FILE          also load the listings in a JSON file (see dev/README.md)
+  --data FILE          also load a CSV, TSV, xlsx or JSON file (see dev/README.md)
   --as-of YYYY-MM-DD   move the file's dates so that this day becomes today
   --reset              empty the demo's database first
   --port N, --localhost, --offline, --clear   as for \`expo start\``;
@@ -30,11 +30,7 @@ function readDataOption(file, asOf, today) {
     throw new Error('--as-of takes a day such as 2026-01-07, and goes with --data.');
   }
   if (!file) return null;
-  // npm runs scripts from the project root; INIT_CWD is where the command was typed.
-  return readListings(
-    path.resolve(process.env.INIT_CWD ?? '.', file),
-    daysBetween(asOf ?? today, today),
-  );
+  return readListings(typedPath(file), daysBetween(asOf ?? today, today));
 }
 
 const printPush = ({ token, payload }) =>
@@ -66,7 +62,7 @@ runScript(async () => {
   const { data, 'as-of': asOf, reset, help, ...expoOptions } = values;
   if (help) return console.log(USAGE);
   const today = localToday();
-  const listings = readDataOption(data, asOf, today);
+  const listings = await readDataOption(data, asOf, today);
 
   console.log('Starting the local Supabase. The first time can take some minutes…');
   const instance = await startSupabase('demo', { reset });

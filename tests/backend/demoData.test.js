@@ -30,8 +30,8 @@ describe('a listings file', () => {
   const folder = mkdtempSync(path.join(tmpdir(), 'listings-'));
   afterAll(() => rmSync(folder, { recursive: true }));
 
-  function read(contents, shiftDays) {
-    const file = path.join(folder, 'listings.json');
+  function read(contents, shiftDays, name = 'listings.json') {
+    const file = path.join(folder, name);
     writeFileSync(file, Array.isArray(contents) ? JSON.stringify(contents) : contents);
     return readListings(file, shiftDays);
   }
@@ -44,8 +44,8 @@ describe('a listings file', () => {
     links: [{ label: 'Apply', url: 'https://example.org' }],
   };
 
-  test('is sorted into published items, drafts and rows skipped by reason', () => {
-    const { items, skipped, ignoredFields } = read([
+  test('is sorted into published items, drafts and rows skipped by reason', async () => {
+    const { items, skipped, notes } = await read([
       { ...row, source: 'a list' },
       { ...row, description: null },
       { ...row, links: [] },
@@ -56,7 +56,7 @@ describe('a listings file', () => {
       null,
     ]);
     expect(items.map(({ status }) => status)).toEqual(['published', 'draft', 'draft']);
-    expect(ignoredFields).toEqual(['source']);
+    expect(notes).toEqual(['Ignored fields: source']);
     expect(skipped).toEqual({
       'Repeats an earlier row': [4],
       'deadline: Enter a real date (YYYY-MM-DD)': [5],
@@ -66,9 +66,25 @@ describe('a listings file', () => {
     });
   });
 
-  test('keeps its ids when its dates are moved or it gains a byte order mark', () => {
-    const [plain] = read([row]).items;
-    expect(read(`\ufeff${JSON.stringify([row])}`, 365).items).toEqual([
+  test('has its undated rows published as rolling, if they lack nothing else', async () => {
+    const undated = { ...row, deadline: null };
+    expect((await read([undated, { ...undated, links: [] }])).items).toMatchObject([
+      { status: 'published', rolling: true },
+      { status: 'draft', rolling: false },
+    ]);
+  });
+
+  test('can be a sheet', async () => {
+    const text =
+      'Name;Due;About;Link\nPolar Scholarship;17 January 2026;Full fees;http://example.org';
+    expect((await read(text, 365, 'list.csv')).items).toMatchObject([
+      { status: 'published', category: 'scholarship', deadline: '2027-01-17' },
+    ]);
+  });
+
+  test('keeps its ids when its dates are moved or it gains a byte order mark', async () => {
+    const [plain] = (await read([row])).items;
+    expect((await read(`\ufeff${JSON.stringify([row])}`, 365)).items).toEqual([
       { ...plain, deadline: '2027-01-17' },
     ]);
   });
@@ -77,7 +93,7 @@ describe('a listings file', () => {
     ['title,category', /as JSON in UTF-8/],
     [Buffer.from('["café"]', 'latin1'), /as JSON in UTF-8/],
     ['{}', /must hold a JSON list/],
-  ])('that holds %s is refused by name', (contents, message) => {
-    expect(() => read(contents)).toThrow(message);
+  ])('that holds %s is refused by name', async (contents, message) => {
+    await expect(read(contents)).rejects.toThrow(message);
   });
 });

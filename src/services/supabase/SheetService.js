@@ -1,8 +1,25 @@
+import { isText, listOf, shaped } from '../../domain/shapes';
 import { callAsMember } from './connection/api';
 
-const call = (memberId, name, values) =>
-  callAsMember(memberId, (client) => client.rpc(name, values), { expect: Array.isArray });
+// A batch can be megabytes, on a phone's connection.
+const LIMIT_MS = 60_000;
+
+const areItems = listOf(shaped({ id: isText, title: isText, links: Array.isArray }));
+
+async function call(memberId, name, values, field, check) {
+  const options = { expect: shaped({ [field]: check }), limitMs: LIMIT_MS };
+  return (await callAsMember(memberId, (client) => client.rpc(name, values), options))[field];
+}
 
 export const SheetService = {
-  loadItems: (memberId, ids) => call(memberId, 'export_items', { p_ids: ids }),
+  matchRows: (memberId, rows) =>
+    call(memberId, 'match_rows', { p_rows: rows }, 'matches', listOf(shaped({}))),
+
+  addDrafts: (memberId, rows) =>
+    call(memberId, 'import_drafts', { p_rows: rows }, 'added', listOf(isText)),
+
+  updateItems: (memberId, rows) =>
+    call(memberId, 'import_updates', { p_rows: rows }, 'items', areItems),
+
+  loadItems: (memberId, ids) => call(memberId, 'export_items', { p_ids: ids }, 'items', areItems),
 };

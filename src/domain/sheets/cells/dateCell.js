@@ -1,0 +1,87 @@
+import { strict } from 'chrono-node/en';
+import { shiftDay } from '../../dates.js';
+import { foldText } from '../../feed/search.js';
+import { withEnglishMonths } from './monthNames.js';
+
+const LONGEST_CELL = 1000;
+const ISO_DAY = /^(\d{4})-?(\d\d)-?(\d\d)$/;
+// A spreadsheet's count of days, from 1982 to 2064, which shows when a cell loses its format.
+const DAY_COUNT = /^[345]\d{4}([.,]\d+)?$/;
+const DAY_ZERO = '1899-12-30';
+
+const TIME =
+  /(t|\b)\d\d?:\d\d(:\d\d([.,]\d+)?)?( ?[ap]\.?m\b\.?)?(z\b| ?(utc|gmt)?[+-]\d\d?(:?\d\d)?\b(?![-/.]))?|\b\d\d?(\.\d\d)? ?([ap]\.?m\b\.?|noon|midnight)/g;
+const YEAR_FIRST = /\b(\d{4})(?:[-/年년]|\.) ?(\d\d?)(?:[-/月월]|\.) ?(\d\d?)(?!\d)[日일]?/g;
+const YEAR_LAST = /\b(\d\d?) ?([-/.]) ?(\d\d?) ?\2 ?(\d{4}|\d\d)\b/g;
+const NO_YEAR = /^(\d\d?)[/.](\d\d?)\.?$/;
+const ROLLING =
+  /\b(rolling|ongoing|continuous(ly)?|year.round|all year|any ?time|until filled|always open|no deadline)\b/;
+const NOT_ROLLING = /\b(not|non|no).rolling/;
+// Words that add nothing to a date.
+const FILLER =
+  /\b(at|by|on|to|of|the|from|until|due|deadline|closes?|basis|local|time|noon|midnight|aoe|utc|gmt|[ecmp][sd]?t|[ce]es?t|[bij]st|eastern|central|pacific|(mon|tues?|wed(nes)?|thu(rs)?|fri|sat(ur)?|sun)(day)?)\b|г\.|[\s!-/:-@[-`{-~]/g;
+
+const partsOf = (year, month, day) => ({ year: +year, month: +month, day: +day });
+const fullYear = (digits) => Number(digits.padStart(4, '20'));
+
+function partsFromChrono(known) {
+  const year = known.isCertain('year') ? known.get('year') : undefined;
+  return { year, month: known.get('month'), day: known.get('day') };
+}
+
+/**
+ * The dates that a cell mentions, in its order. Each is `{ year, month, day }`, or `{ year, pair }`
+ * for two numbers that its column must put in order; the year can be missing. `opensRange` marks
+ * the first of "9–11 March", and `saysMore` a cell with other words.
+ */
+export function readDateCell(cell) {
+  const plain = ISO_DAY.exec(DAY_COUNT.test(cell) ? shiftDay(DAY_ZERO, parseInt(cell, 10)) : cell);
+  if (plain) return { mentions: [partsOf(...plain.slice(1))], rolling: false, saysMore: false };
+  if (cell.length > LONGEST_CELL) return { mentions: [], rolling: false, saysMore: true };
+
+  const text = withEnglishMonths(
+    foldText(cell)
+      .replace(TIME, ' ')
+      .replace(/'(?=\d\d\b)/g, '20'),
+  );
+  const found = [];
+  let rest = text;
+  function take(at, length, ...dates) {
+    found.push(...dates.map((date) => ({ date, from: at, to: at + length })));
+    rest = rest.slice(0, at) + '|'.repeat(length) + rest.slice(at + length);
+  }
+  const takeAll = (matches, toDate) =>
+    matches.forEach((match) => take(match.index, match[0].length, toDate(...match.slice(1))));
+
+  takeAll([...rest.matchAll(YEAR_FIRST)], partsOf);
+  takeAll([...rest.matchAll(YEAR_LAST)], (a, _, b, year) => ({
+    year: fullYear(year),
+    pair: [+a, +b],
+  }));
+  takeAll([NO_YEAR.exec(rest)].filter(Boolean), (a, b) => ({ pair: [+a, +b] }));
+  for (const { index, text: words, start, end } of /\d/.test(rest) ? strict.parse(rest) : []) {
+    // Chrono also reads "in 3 days", from the day of the import.
+    if (!start.isCertain('day') || /\b(days?|weeks?|months?|years?|hours?)\b/.test(words)) continue;
+    take(index, words.length, ...[start, end].filter(Boolean).map(partsFromChrono));
+  }
+
+  found.sort((a, b) => a.from - b.from);
+  const joins = (first, next) =>
+    next?.from === first.from ||
+    (next && /^\s*(-|~|to|until|through)\s*$/.test(text.slice(first.to, next.from)));
+  return {
+    mentions: found.map((first, index) => ({
+      ...first.date,
+      opensRange: joins(first, found[index + 1]),
+    })),
+    rolling: ROLLING.test(rest) && !NOT_ROLLING.test(rest),
+    saysMore: rest.replace(new RegExp(ROLLING, 'g'), '').replace(FILLER, '') !== '',
+  };
+}
+
+export function isPlainDate(cell) {
+  if (cell.length > 60 || !/\d/.test(cell)) return false;
+  const { mentions, saysMore } = readDateCell(cell);
+  // By itself, 2.5 is more often a number.
+  return !saysMore && mentions.some(({ year, pair }) => year || !pair);
+}

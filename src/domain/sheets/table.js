@@ -1,0 +1,96 @@
+import { cleanLine } from '../text.js';
+import { isPlainDate } from './cells/dateCell.js';
+import { addressesIn } from './cells/linkCell.js';
+import { countNamedFields } from './columns/headings.js';
+import { requireWithin, SheetError } from './limits.js';
+
+/** The header is looked for in this many filled rows. */
+export const HEADER_WITHIN = 30;
+
+const countFilled = (row) => row.cells.filter(Boolean).length;
+const holdsData = (row) =>
+  row.cells.some((cell) => /^(https?:\/\/|www\.)/i.test(cell) || isPlainDate(cell));
+
+const letterOf = (index) =>
+  (index < 26 ? '' : letterOf(Math.floor(index / 26) - 1)) + String.fromCharCode(65 + (index % 26));
+
+/** The row that a tab's table starts on, past any title and notes, and whether it is a header. */
+export function findStart({ rows }, saidToHaveHeader) {
+  const top = rows.slice(0, HEADER_WITHIN);
+  const width = Math.max(...top.map(countFilled));
+  requireWithin('columns', width);
+  const firstWide = top.findIndex((row) => countFilled(row) > width / 2);
+  // One further, since a wide row can be headings over groups of columns.
+  const scores = top
+    .slice(0, firstWide + 2)
+    .map((row) => (holdsData(row) ? -1 : countNamedFields(row.cells)));
+  const best = scores.indexOf(Math.max(...scores));
+  const start = scores[best] >= (best > firstWide ? 3 : 2) ? best : firstWide;
+  const hasHeader = saidToHaveHeader ?? scores[start] >= 0;
+  return { start: hasHeader ? start : 0, hasHeader };
+}
+
+// A link behind words such as "Apply here" gets a column of its own.
+function linkedColumns(rows) {
+  const hidesAddress = (row) => (column) => addressesIn(row.cells[column] ?? '').length === 0;
+  const columns = rows.flatMap((row) => Object.keys(row.addresses ?? {}).filter(hidesAddress(row)));
+  return [...new Set(columns)].map(Number).sort((a, b) => a - b);
+}
+
+/**
+ * A tab as `{ columns, rows, rowsAbove }`. A column is `{ name, heading }`. Each row has a cell for
+ * every column, or else a `fault`.
+ */
+export function toTable(tab, { start, hasHeader }) {
+  const header = hasHeader ? tab.rows[start].cells : null;
+  const body = tab.rows.slice(hasHeader ? start + 1 : start);
+  requireWithin('rows', body.length);
+  if (body.length === 0) throw new SheetError('This sheet has no rows under its header.');
+
+  const filledWidth = (row) => row.cells.findLastIndex(Boolean) + 1;
+  const widest = Math.max(...tab.rows.slice(start).map(filledWidth));
+  const width = Math.min(widest, header?.length ?? widest);
+  requireWithin('columns', width);
+  // Blank cells past the header are harmless only when every row ends in them.
+  const mostCells = Math.max(
+    tab.rows[start].cells.length,
+    width,
+    Math.min(...body.map((row) => row.cells.length)),
+  );
+
+  function faultOf(row) {
+    if (row.cells.length > mostCells || filledWidth(row) > width) {
+      return `Has ${row.cells.length} cells for ${header?.length ?? width} columns. Put quotation marks around any cell that holds the separator`;
+    }
+    const repeatsHeader = header?.every((name, index) => name === (row.cells[index] ?? ''));
+    return repeatsHeader ? 'Repeats the header' : undefined;
+  }
+
+  const typed = Array.from({ length: width }, (_, index) => {
+    const heading = cleanLine(header?.[index]);
+    return { heading, name: heading || `Column ${letterOf(index)}` };
+  });
+  const linked = linkedColumns(body).filter((column) => column < width);
+  return {
+    columns: [
+      ...typed,
+      ...linked.map((column) => ({ heading: 'Link', name: `Link behind ${typed[column].name}` })),
+    ],
+    rows: body.map((row) => ({
+      number: row.number,
+      fault: faultOf(row),
+      cells: [
+        ...typed.map((_, index) => row.cells[index] ?? ''),
+        ...linked.map((column) => row.addresses?.[column] ?? ''),
+      ],
+    })),
+    rowsAbove: tab.rows.slice(0, start).map((row) => row.number),
+  };
+}
+
+export function describeRowsAbove({ rowsAbove }) {
+  if (rowsAbove.length === 0) return undefined;
+  return rowsAbove.length === 1
+    ? `Row ${rowsAbove[0]} is above the header, and is left out.`
+    : `Rows ${rowsAbove[0]} to ${rowsAbove.at(-1)} are above the header, and are left out.`;
+}
