@@ -57,45 +57,37 @@ begin
 end;
 $$;
 
--- What a note becomes when a device changed p_base into p_typed, and p_stored is there by now.
--- Texts are compared by whole lines, so that no word is taken for a part of another.
-create function private.merge_notes(p_base text, p_typed text, p_stored text) returns text
-language plpgsql immutable set search_path = '' as $$
-declare
-  base constant text := E'\n' || p_base || E'\n';
-  typed constant text := E'\n' || p_typed || E'\n';
-  stored constant text := E'\n' || p_stored || E'\n';
-begin
-  return case
-    when p_stored in (p_base, '') or strpos(typed, stored) > 0 then p_typed
-    when p_typed = '' or strpos(stored, typed) > 0 then p_stored
-    -- The other device only added lines, so the lines that both started from appear once.
-    when p_base <> '' and strpos(stored, base) > 0 then
-      btrim(overlay(stored placing typed from strpos(stored, base) for char_length(base)), E'\n')
-    else p_stored || E'\n\n' || p_typed
-  end;
-end;
+-- The lines of p_text that p_known lacks, with their paragraph breaks.
+create function private.new_lines(p_text text, p_known text) returns text
+language sql immutable set search_path = '' as $$
+  select btrim(regexp_replace(string_agg(line, E'\n' order by place), '\n{3,}', E'\n\n', 'g'), E'\n')
+  from string_to_table(p_text, E'\n') with ordinality lines (line, place)
+  where line = '' or line <> all (string_to_array(p_known, E'\n'));
 $$;
 
+-- The device changed `base` into `value`. What another device wrote meanwhile is kept after it.
 create function private.with_note(p_favorite public.favorites, p_change jsonb)
 returns public.favorites
 language plpgsql immutable set search_path = '' as $$
 declare
   typed constant text := p_change ->> 'value';
   edit constant text := p_change ->> 'edit';
-  -- After a lost reply, the stored note is this device's own earlier text and not another's.
-  base constant text := case
-    when p_favorite.note_edit = md5(edit || p_favorite.note) then p_favorite.note
-    else coalesce(p_change ->> 'base', '')
-  end;
-  merged text := private.merge_notes(base, typed, p_favorite.note);
+  known constant text := concat_ws(E'\n', p_change ->> 'base', typed, p_favorite.other_note);
+  others text;
 begin
-  if char_length(merged) > 2000 then
-    p_favorite.other_note := concat_ws(E'\n\n', nullif(p_favorite.other_note, ''), p_favorite.note);
-    merged := typed;
+  perform private.require_within('The note', char_length(typed), 2000);
+  perform private.require_within('The earlier note', char_length(p_change ->> 'base'), 2000);
+  -- After a lost reply, the stored note is this device's own earlier text.
+  if (p_favorite.note_edit = md5(edit || p_favorite.note)) is not true then
+    others := nullif(private.new_lines(p_favorite.note, known), '');
   end if;
-  p_favorite.note := merged;
-  p_favorite.note_edit := case when merged = typed then md5(edit || typed) end;
+
+  p_favorite.note := coalesce(nullif(typed, '') || E'\n\n' || others, others, typed);
+  if char_length(p_favorite.note) > 2000 then
+    p_favorite.note := typed;
+    p_favorite.other_note := concat_ws(E'\n\n', nullif(p_favorite.other_note, ''), others);
+  end if;
+  p_favorite.note_edit := case when p_favorite.note = typed then md5(edit || typed) end;
   return p_favorite;
 end;
 $$;
@@ -162,5 +154,5 @@ end;
 $$;
 
 revoke all on function private.room_for_favorites, private.check_favorite_count,
-  private.save_favorites, private.merge_notes, private.with_note, private.with_step,
+  private.save_favorites, private.new_lines, private.with_note, private.with_step,
   private.change_favorite from public, anon, authenticated;

@@ -44,7 +44,10 @@ const WRAPPING_BYTES = 90;
  * `rows` run from the one that matters most. Gives two lists of ids.
  */
 export function planFavoriteTexts(rows) {
-  let left = rows.reduce((bytes, row) => bytes - rememberedBytes(row), CACHE_BYTES.favorites);
+  let left = rows.reduce(
+    (bytes, row) => bytes - rememberedBytes(row) - WRAPPING_BYTES,
+    CACHE_BYTES.favorites,
+  );
   const take = (bytesOf) =>
     rows
       .filter((row) => bytesOf(row) !== undefined && (left -= bytesOf(row) + WRAPPING_BYTES) >= 0)

@@ -26,7 +26,8 @@ export function createDisk(storage, root) {
       const keys = await keysUnder(root);
       const least = Math.min(...new Set(keys.map(worth)));
       if (pairs.some(([key]) => worth(key) <= least)) throw error;
-      await remove(keys.filter((key) => worth(key) === least));
+      const cheapest = keys.filter((key) => worth(key) === least);
+      await remove(cheapest.slice(0, Math.ceil(cheapest.length / 4)));
       await setMakingRoom(pairs);
     }
   }

@@ -62,6 +62,7 @@ export function createSender({ outbox, replica, server, onRefused, onStall }) {
 
   const run = sharingRuns(async () => {
     clearTimeout(timer);
+    outbox.store(); // Whatever the disk failed to take gets another try, offline too.
     try {
       onStall(!(await drain()));
     } catch (error) {

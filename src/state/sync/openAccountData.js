@@ -44,7 +44,6 @@ export async function openAccountData({ today, ...outside }) {
   const sender = createSender({ outbox, replica, server, onRefused, onStall });
   const { waitingItems } = views;
   const sync = createSync({ replica, descriptions, server, waitingItems, today, onItemsEdited });
-  outbox.store();
 
   function endHold(target) {
     clearTimeout(holdTimers.get(target));
