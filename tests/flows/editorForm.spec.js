@@ -125,7 +125,6 @@ test('an unsaved form survives a restart, for its own account only', async ({ ap
   const switchTo = async (member) => {
     await app.openTab('Profile');
     await app.press('Sign out');
-    await app.inDialog('Sign out').click();
     await app.signIn(member, 'Editor');
   };
   await fillNewItem(app);

@@ -1,4 +1,4 @@
-import { createMember, insertItem, insertItems } from '../support/backend.js';
+import { createMember, insertItem, insertItems, sql } from '../support/backend.js';
 import { holdCalls, setDailyJobAge, showList, storedItems, tick } from '../support/editorForm.js';
 import { expect, test } from '../support/flowTest.js';
 import { addFavorites, inDays, rowsOf } from '../support/records.js';
@@ -70,6 +70,19 @@ test('Delete skips what is saved, and offers to archive it', async ({ app }) => 
     { title: 'Saved', status: 'archived' },
   ]);
   await expect.poll(() => rowsOf('notices', editor)).toMatchObject([{ kind: 'withdrawn' }]);
+});
+
+test('a selected draft that a colleague publishes is not deleted as a draft', async ({ app }) => {
+  await insertItems(drafts(2));
+  await showList(app, 'Drafts 2');
+  await tick(app, 'Select all');
+  await app.sees('2 selected');
+  await sql("update opportunities set status = 'published' where title = 'Camp 1'");
+  await app.press('Delete');
+  await app.sees('It is published now');
+  await app.inDialog('Delete').click();
+  await app.sees('Deleted 1 item');
+  expect(await storedItems()).toMatchObject([{ title: 'Camp 1' }]);
 });
 
 test('"Archive all" takes only what is over, whatever the device’s clock says, and has Undo', async ({

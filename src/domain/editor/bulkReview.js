@@ -17,21 +17,18 @@ export const BULK_ACTIONS = {
     verb: 'Publish',
     doing: 'Publishing',
     done: 'Published',
-    from: 'draft',
     describe: ({ subscribers }) => `${members(subscribers)} will be notified.`,
   },
   archive: {
     verb: 'Archive',
     doing: 'Archiving',
     done: 'Archived',
-    from: 'published',
     describe: describeArchiving,
   },
   restore: {
     verb: 'Restore',
     doing: 'Restoring',
     done: 'Restored',
-    from: 'archived',
     describe: ({ savers }, them) => `${members(savers)} saved ${them}. Nobody is notified again.`,
   },
   delete: {
@@ -42,15 +39,18 @@ export const BULK_ACTIONS = {
   },
 };
 
-function reasonToSkip(action, { status, refusal, savers }) {
+function reasonToSkip(action, listedAs, { status, refusal, savers }) {
+  if (status !== listedAs) return `It is ${status} now`;
   if (action === 'delete') return savers > 0 && `Saved by ${members(savers)}`;
-  if (status !== BULK_ACTIONS[action].from) return `Already ${status}`;
   return refusal && describeLacks([refusal]);
 }
 
-/** Splits `{ id, title, status, refusal, savers }` into the `ids` that go, and the `skipped`. */
-export function splitForAction(action, items) {
-  const judged = items.map((item) => ({ ...item, reason: reasonToSkip(action, item) }));
+/**
+ * Splits `{ id, title, status, refusal, savers }` into the `ids` that go, and the `skipped`.
+ * `listedAs` is the status that the editor saw them with.
+ */
+export function splitForAction(action, listedAs, items) {
+  const judged = items.map((item) => ({ ...item, reason: reasonToSkip(action, listedAs, item) }));
   return {
     ids: judged.filter(({ reason }) => !reason).map(({ id }) => id),
     skipped: judged.filter(({ reason }) => reason),

@@ -25,7 +25,7 @@ export function EditorListScreen({ navigation }) {
   const memberId = useMember()?.id;
   const wide = useWide();
   const list = useEditorList(memberId);
-  const bulk = useBulkReview(memberId);
+  const bulk = useBulkReview(memberId, list.criteria.status);
   const selecting = useSelection((state) => state.ids.size > 0);
 
   const handleOpen = useCallback((id) => navigation.navigate('EditorForm', { id }), [navigation]);

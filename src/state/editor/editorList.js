@@ -2,16 +2,19 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import { LIST_VIEWS } from '../../domain/editor/listViews';
+import { searchError } from '../../domain/feed/feed';
 import { titleMatcher } from '../../domain/feed/search';
 import { EditorService } from '../../services/supabase/EditorService';
 import { useEditorFilters } from '../app/filters';
 import { announceItems, onItemChanges } from '../app/itemChanges';
 import { queryClient } from '../app/queryClient';
 import { usePagedQuery } from '../app/usePagedQuery';
+import { feedKey } from '../feed/feedCache';
 import { reloadNotices } from '../notices/notices';
 import { clearSelection, deselect, select } from './selection';
 
-const editorKey = (...parts) => ['editor', ...parts];
+const listKey = (...parts) => ['editorList', ...parts];
+const countsKey = (...parts) => ['editorCounts', ...parts];
 
 // Each new value sends the list back to its top.
 const useVisit = create(() => 0);
@@ -20,11 +23,11 @@ export function useEditorList(memberId) {
   const view = useEditorFilters((state) => state.chip);
   const search = useEditorFilters((state) => state.search);
   const criteria = { ...LIST_VIEWS[view], search };
-  const list = usePagedQuery(editorKey('list', memberId, criteria), (before) =>
-    EditorService.loadPage(memberId, criteria, before),
+  const list = usePagedQuery(listKey(memberId, criteria), (before) =>
+    searchError(search) ? [] : EditorService.loadPage(memberId, criteria, before),
   );
   const counts = useQuery({
-    queryKey: editorKey('counts', memberId),
+    queryKey: countsKey(memberId),
     queryFn: () => EditorService.loadCounts(memberId),
   });
   useEffect(() => forgetPlace, [memberId]);
@@ -44,10 +47,15 @@ function forgetPlace() {
   clearSelection();
 }
 
-export const reloadEditorLists = () => queryClient.invalidateQueries({ queryKey: editorKey() });
+export function reloadEditorLists() {
+  for (const queryKey of [listKey(), countsKey()]) {
+    // A first load that is under way would be kept, though it may be from before the change.
+    queryClient.cancelQueries({ queryKey }).then(() => queryClient.invalidateQueries({ queryKey }));
+  }
+}
 
 const loadedLists = () =>
-  queryClient.getQueriesData({ queryKey: editorKey('list') }).filter(([, data]) => data);
+  queryClient.getQueriesData({ queryKey: listKey() }).filter(([, data]) => data);
 
 /** Moves the items to the top of their lists at once, since the reload can be slow or fail. */
 function placeInLists(changes) {
@@ -71,8 +79,11 @@ export function noteOwnChanges(changes) {
   deselect(changes.filter(({ item }) => item?.status !== status).map(({ id }) => id));
   placeInLists(changes);
   announceItems(changes);
-  if (changes.some(({ item }) => item?.status !== 'draft')) reloadNotices();
   reloadEditorLists();
+  if (changes.some(({ item }) => item?.status === 'published')) {
+    queryClient.invalidateQueries({ queryKey: feedKey() });
+    reloadNotices();
+  }
 }
 
 /** Sets the list so that an item that was just saved is its first row. */

@@ -9,28 +9,30 @@ import { changeMany } from './bulkChanges';
 import { reloadEditorLists } from './editorList';
 import { deselect, selectedIds } from './selection';
 
-async function loadReview(memberId, action, askedIds) {
+async function loadReview(memberId, action, listedAs, askedIds) {
   const countAudience = (ids) => DeliveryService.countAudience(memberId, { ids });
   const [{ items }, whole] = await Promise.all([
     EditorService.review(memberId, askedIds),
     countAudience(askedIds),
   ]);
-  if (items.length < askedIds.length) {
-    const present = new Set(items.map(({ id }) => id));
-    deselect(askedIds.filter((id) => !present.has(id)));
-  }
+  const stillListed = new Set(
+    items.filter(({ status }) => status === listedAs).map(({ id }) => id),
+  );
+  if (stillListed.size < askedIds.length) deselect(askedIds.filter((id) => !stillListed.has(id)));
+  reloadEditorLists();
+
   const { ids, skipped } = splitForAction(
     action,
+    listedAs,
     items.map((item) => ({ ...item, savers: whole.saversByItem[item.id] ?? 0 })),
   );
-  if (ids.length === 0) reloadEditorLists();
   // What Delete skips is offered for archiving, so its audience is that of all the items.
   const audience = skipped.length > 0 && action !== 'delete' ? await countAudience(ids) : whole;
   return { action, ids, skipped, audience };
 }
 
 /** The review that stands before every change to many items. `loading` names the action asked for. */
-export function useBulkReview(memberId) {
+export function useBulkReview(memberId, status) {
   const [review, setReview] = useState(null);
   const [loading, run] = useAction();
   const open = (name, load) =>
@@ -41,12 +43,13 @@ export function useBulkReview(memberId) {
     loading,
     close: () => setReview(null),
 
-    reviewSelection: (action) => open(action, () => loadReview(memberId, action, selectedIds())),
+    reviewSelection: (action) =>
+      open(action, () => loadReview(memberId, action, status, selectedIds())),
 
     reviewOverItems: () =>
       open('over', async () => {
         const { ids } = await EditorService.loadIds(memberId, OVER_ITEMS);
-        return { ...(await loadReview(memberId, 'archive', ids)), onlyOver: true };
+        return { ...(await loadReview(memberId, 'archive', status, ids)), onlyOver: true };
       }),
 
     /** Carries out each `{ action, ids }` in turn, until one fails. */

@@ -46,7 +46,9 @@ function SkippedItems({ action, skipped }) {
 
 /** Offers to archive the published items that Delete skips. */
 function ArchiveInstead({ review, onConfirm }) {
-  const ids = review.skipped.filter(({ status }) => status === 'published').map(({ id }) => id);
+  const ids = review.skipped
+    .filter(({ status, savers }) => status === 'published' && savers > 0)
+    .map(({ id }) => id);
   if (ids.length === 0) return null;
   const saved = plural(ids.length, 'saved item');
   const { saversOfOpen } = review.audience;

@@ -1,3 +1,4 @@
+import { searchError } from '../../../domain/feed/feed';
 import { useEditorFilters } from '../../../state/app/filters';
 
 const BY_VIEW = {
@@ -41,7 +42,8 @@ const NO_MATCH = {
 
 /** A StateMessage's props for an editor's list with no rows. */
 export function emptyState({ view, criteria }, onImport) {
-  if (criteria.search) return NO_MATCH;
+  if (criteria.search)
+    return { ...NO_MATCH, message: searchError(criteria.search) ?? NO_MATCH.message };
   const action = view === 'draft' && {
     kind: 'tinted',
     icon: 'sheet',

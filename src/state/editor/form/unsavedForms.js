@@ -45,12 +45,14 @@ export async function forgetUnsavedForm(memberId, routeId) {
   queryClient.invalidateQueries({ queryKey: unsavedFormsKey(memberId) });
 }
 
-/** The forms that a restart or a sign-out left behind, as `{ routeId, title }`. */
-export function useUnsavedForms(memberId) {
-  const { data = {} } = useQuery({
-    queryKey: unsavedFormsKey(memberId),
-    queryFn: () => folderOf(memberId).readAll(isUnsavedForm),
-    gcTime: 0,
-  });
-  return Object.entries(data).map(([routeId, { values }]) => ({ routeId, title: values.title }));
+async function listUnsavedForms(memberId) {
+  const { names, get } = await folderOf(memberId).readMany();
+  return names
+    .map((routeId) => ({ routeId, title: get(routeId, isUnsavedForm)?.values.title }))
+    .filter(({ title }) => isText(title));
 }
+
+/** The forms that a restart or a sign-out left behind, as `{ routeId, title }`. */
+export const useUnsavedForms = (memberId) =>
+  useQuery({ queryKey: unsavedFormsKey(memberId), queryFn: () => listUnsavedForms(memberId) })
+    .data ?? [];
