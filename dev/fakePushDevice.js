@@ -14,10 +14,16 @@ function listen(type, listener) {
   return () => window.removeEventListener(type, handleEvent);
 }
 
+async function readPermission({ ask }) {
+  if (ask) localStorage[PERMISSION] ??= 'granted';
+  return localStorage[PERMISSION] ?? 'undetermined';
+}
+
 export const PushGateway = {
+  readPermission,
+
   async register({ ask }) {
-    if (ask) localStorage[PERMISSION] ??= 'granted';
-    const permission = localStorage[PERMISSION] ?? 'undetermined';
+    const permission = await readPermission({ ask });
     if (permission !== 'granted') return { permission };
     return { permission, token: deviceToken(), platform: 'android' };
   },
@@ -40,6 +46,8 @@ export const PushGateway = {
       localStorage[TOKEN] = token;
       listener(token);
     }),
+
+  async unregister() {},
 
   async dismissAll() {},
 

@@ -1,4 +1,9 @@
-import { DefaultTheme, NavigationContainer, useNavigation } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  StackActions,
+  useNavigation,
+} from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { QuestionHost } from '../components/ui/overlays/QuestionHost';
@@ -6,7 +11,7 @@ import { useColors } from '../components/ui/theming';
 import { ToastHost } from '../components/ui/overlays/ToastHost';
 import { useOpenItem } from '../hooks/useOpenItem';
 import { watchDevice } from '../state/app/lifecycle';
-import { watchPush } from '../state/notices/alerts/push';
+import { watchAlerts } from '../state/notices/alerts/watchAlerts';
 import { queryClient } from '../state/app/queryClient';
 import { useSession } from '../state/account/session';
 import { linking } from './linking';
@@ -40,7 +45,10 @@ function EventsAndOverlays() {
   const openItem = useOpenItem();
   const prompt = useSession((state) => state.prompt);
   useEffect(() => watchDevice(), []);
-  useEffect(() => watchPush(openItem), [openItem]);
+  useEffect(() => {
+    const openTab = (screen) => navigation.dispatch(StackActions.popTo('Tabs', { screen }));
+    return watchAlerts({ openItem, openTab });
+  }, [navigation, openItem]);
   useEffect(() => {
     if (prompt) navigation.navigate('SignIn');
   }, [navigation, prompt]);

@@ -1,6 +1,7 @@
 // Stand-ins for native modules only. The server is the local Supabase.
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
+import { installNativeAlerts } from './phoneSystem.js';
 
 configure({ asyncUtilTimeout: 20_000 });
 
@@ -17,6 +18,8 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+// jest-expo poses as Expo Go.
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: jest.fn() }));
 jest.mock('expo-constants', () => ({ expoConfig: { ...require('../../app.json').expo } }));
 jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-haptics', () => ({
@@ -30,23 +33,7 @@ jest.mock('expo-linking', () => ({
   openSettings: jest.fn(async () => {}),
 }));
 
-jest.mock('expo-notifications', () => {
-  const listening = () => jest.fn(() => ({ remove: jest.fn() }));
-  return {
-    AndroidImportance: { DEFAULT: 5 },
-    addNotificationReceivedListener: listening(),
-    addNotificationResponseReceivedListener: listening(),
-    addPushTokenListener: listening(),
-    clearLastNotificationResponse: jest.fn(),
-    dismissAllNotificationsAsync: jest.fn(async () => {}),
-    getDevicePushTokenAsync: jest.fn(async () => ({ data: 'native-token' })),
-    getLastNotificationResponse: jest.fn(() => null),
-    getPermissionsAsync: jest.fn(async () => ({ status: 'undetermined', canAskAgain: true })),
-    requestPermissionsAsync: jest.fn(async () => ({ status: 'granted', canAskAgain: true })),
-    setNotificationChannelAsync: jest.fn(),
-    setNotificationHandler: jest.fn(),
-  };
-});
+installNativeAlerts();
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,

@@ -1,18 +1,21 @@
-import { AboutCard } from '../../components/account/profile/AboutCard';
-import { AccountActions } from '../../components/account/profile/AccountActions';
 import { AlertSettings } from '../../components/account/alerts/AlertSettings';
+import { PermissionBanner } from '../../components/account/alerts/PermissionBanner';
 import { GuestInvite } from '../../components/account/GuestInvite';
-import { ProfileDetails } from '../../components/account/profile/ProfileDetails';
+import { AboutRows } from '../../components/account/profile/AboutRows';
+import { AccountRows } from '../../components/account/profile/AccountRows';
+import { ProfileSummary } from '../../components/account/profile/ProfileSummary';
+import { Skeleton } from '../../components/ui/feedback/Skeleton';
+import { LoadFailure } from '../../components/ui/feedback/StateMessage';
 import { Screen } from '../../components/ui/layout/Screen';
 import { ScreenTitle } from '../../components/ui/layout/ScreenTitle';
 import { ScrollBody } from '../../components/ui/layout/ScrollBody';
-import { Skeleton } from '../../components/ui/feedback/Skeleton';
-import { LoadFailure } from '../../components/ui/feedback/StateMessage';
-import { useProfile } from '../../state/account/profile';
+import { useOnFocus } from '../../hooks/useOnFocus';
+import { useMemberProfile, useProfileFailed } from '../../state/account/profile';
 import { useMember } from '../../state/account/session';
+import { syncAccount } from '../../state/outbox/accountData';
 
 const INVITATION = {
-  icon: 'person',
+  icon: 'profile',
   title: 'Make Foothold yours',
   message: 'All it takes is an email address.',
   benefits: [
@@ -22,23 +25,28 @@ const INVITATION = {
       title: 'Your own alerts',
       detail: 'Choose the kinds you hear about',
     },
-    { icon: 'sync', tone: 'course', title: 'On every device', detail: 'Your favorites follow you' },
+    {
+      icon: 'syncing',
+      tone: 'course',
+      title: 'On every device',
+      detail: 'Your favorites and notes follow you',
+    },
   ],
 };
 
-function MemberSettings({ email }) {
-  const { data: profile, isError, isFetching, refetch } = useProfile();
-  if (!profile)
-    return isError && !isFetching ? (
-      <LoadFailure onRetry={() => refetch()} />
-    ) : (
-      <Skeleton cards={2} />
-    );
+function MemberProfile({ email }) {
+  const profile = useMemberProfile();
+  const failed = useProfileFailed();
+  useOnFocus(syncAccount);
+  const placeholder = failed ? <LoadFailure onRetry={syncAccount} /> : <Skeleton cards={2} />;
   return (
-    <>
-      <ProfileDetails profile={profile} email={email} />
-      <AlertSettings />
-    </>
+    <ScrollBody>
+      {profile ? <ProfileSummary profile={profile} email={email} /> : placeholder}
+      <PermissionBanner profile={profile} />
+      {profile && <AlertSettings profile={profile} />}
+      <AboutRows />
+      <AccountRows />
+    </ScrollBody>
   );
 }
 
@@ -46,16 +54,12 @@ export function ProfileScreen() {
   const member = useMember();
   return (
     <Screen>
-      <ScreenTitle title="Profile" subtitle="Your account and alerts" />
+      <ScreenTitle title="Profile" />
       {member ? (
-        <ScrollBody>
-          <MemberSettings email={member.email} />
-          <AboutCard />
-          <AccountActions />
-        </ScrollBody>
+        <MemberProfile key={member.id} email={member.email} />
       ) : (
         <GuestInvite {...INVITATION}>
-          <AboutCard />
+          <AboutRows />
         </GuestInvite>
       )}
     </Screen>

@@ -1,61 +1,51 @@
-import { categoryIcons } from '../../../config/theme';
-import { CATEGORIES, CATEGORY_LABELS } from '../../../domain/categories';
-import { flipSwitch, useSwitches } from '../../../state/account/alertSwitches';
-import { openPushSettings, syncPush, usePush } from '../../../state/notices/alerts/push';
-import { Banner } from '../../ui/feedback/Banner';
-import { Card } from '../../ui/content/Card';
+import { REMINDER_LEAD_DAYS } from '../../../domain/notices/noticeKinds';
+import { AlarmService } from '../../../services/device/alerts/AlarmService';
+import { changeProfile } from '../../../state/account/profile';
+import { usePermission } from '../../../state/notices/alerts/permission';
+import { allowAlerts, usePush } from '../../../state/notices/alerts/push';
 import { SwitchRow } from '../../forms/SwitchRow';
+import { RowGroup } from '../../ui/content/RowGroup';
+import { KindsRow } from './KindsRow';
+import { ReminderTimesRow } from './ReminderTimesRow';
+import { TestAlertRow } from './TestAlertRow';
 
-export function AlertSettings() {
-  const isOn = useSwitches();
-  const permission = usePush((state) => state.permission);
-  const bind = (name) => ({ on: isOn(name), onChange: (on) => flipSwitch(name, on) });
+/** What really reaches this device while the app is closed. */
+function useReach({ hasGateway, pushEnabled }) {
+  const permission = usePermission();
+  const { token, runsInBackground } = usePush();
+  if (!pushEnabled) return 'Off, so reminders don’t ring either';
+  if (!AlarmService.canRing) return 'For the phone app';
+  if (permission !== 'granted') return 'Not allowed on this phone';
+  if (hasGateway && token) return 'Even while the app is closed';
+  if (!hasGateway && runsInBackground) return 'News comes when this phone next checks';
+  return 'On this phone, news shows only in the app';
+}
+
+function handlePushSwitch(pushEnabled) {
+  changeProfile({ pushEnabled });
+  if (pushEnabled) allowAlerts();
+}
+
+export function AlertSettings({ profile }) {
   return (
-    <>
-      <Card title="Alerts">
-        {permission === 'denied' && (
-          <Banner
-            icon="notifications-off"
-            title="Push is off in system settings"
-            message="Notices still arrive in the Notifications tab."
-            action={{ label: 'Open settings', onPress: openPushSettings }}
-          />
-        )}
-        {permission === 'undetermined' && isOn('pushEnabled') && (
-          <Banner
-            tone="accent"
-            icon="notifications"
-            title="This device isn’t getting pushes yet"
-            message="It needs your permission first."
-            action={{ label: 'Allow alerts', onPress: () => syncPush({ ask: true }) }}
-          />
-        )}
-        <SwitchRow
-          title="Push alerts"
-          detail={
-            permission === 'unavailable'
-              ? 'Sent to the installed phone app'
-              : 'Even while the app is closed'
-          }
-          {...bind('pushEnabled')}
-        />
-        <SwitchRow
-          title="Deadline reminders"
-          detail="3 days before a favorite closes"
-          {...bind('deadlineReminders')}
-        />
-      </Card>
-      <Card title="Kinds to hear about">
-        {CATEGORIES.map((category) => (
-          <SwitchRow
-            key={category}
-            icon={categoryIcons[category]}
-            tone={category}
-            title={CATEGORY_LABELS[category]}
-            {...bind(category)}
-          />
-        ))}
-      </Card>
-    </>
+    <RowGroup title="Alerts">
+      <SwitchRow
+        icon="notice"
+        title="Push alerts"
+        detail={useReach(profile)}
+        on={profile.pushEnabled}
+        onChange={handlePushSwitch}
+      />
+      <KindsRow categories={profile.categories} />
+      <SwitchRow
+        icon="deadline"
+        title="Deadline reminders"
+        detail={`Alarms, and a notice ${REMINDER_LEAD_DAYS} days ahead`}
+        on={profile.deadlineReminders}
+        onChange={(deadlineReminders) => changeProfile({ deadlineReminders })}
+      />
+      <ReminderTimesRow profile={profile} />
+      <TestAlertRow />
+    </RowGroup>
   );
 }

@@ -1,20 +1,26 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { space } from '../../../config/theme';
+import { CATEGORIES } from '../../../domain/categories';
 import { dismissAlertsSetup, useAlertsSetup } from '../../../state/notices/alerts/alertsSetup';
-import { flipSwitch, useSwitches } from '../../../state/account/alertSwitches';
+import { usePermission } from '../../../state/notices/alerts/permission';
+import { allowAlerts } from '../../../state/notices/alerts/push';
+import { changeProfile, setCategoryAlerts, useMemberProfile } from '../../../state/account/profile';
 import { Button } from '../../ui/controls/Button';
 import { Card } from '../../ui/content/Card';
 import { CategoryGrid } from '../../item/CategoryGrid';
 import { IconButton } from '../../ui/controls/IconButton';
 import { InfoRow } from '../../ui/content/InfoRow';
 import { Fill, Row } from '../../ui/content/Row';
-import { themedStyles } from '../../ui/theming';
 
 function KindChoice() {
-  const isOn = useSwitches();
+  const categories = useMemberProfile()?.categories ?? CATEGORIES;
+  const isOn = (category) => categories.includes(category);
+  const canAlert = usePermission() !== 'unavailable';
 
   function handleTurnOn() {
-    flipSwitch('pushEnabled', true);
+    changeProfile({ pushEnabled: true });
+    allowAlerts();
     dismissAlertsSetup();
   }
 
@@ -22,16 +28,19 @@ function KindChoice() {
     <>
       <CategoryGrid
         isSelected={isOn}
-        onPress={(category) => flipSwitch(category, !isOn(category))}
+        onPress={(category) => setCategoryAlerts(category, !isOn(category))}
       />
-      <Button label="Turn on alerts" onPress={handleTurnOn} />
+      {canAlert ? (
+        <Button label="Turn on alerts" onPress={handleTurnOn} />
+      ) : (
+        <Button label="Done" onPress={dismissAlertsSetup} />
+      )}
     </>
   );
 }
 
 /** A new member's first step, folded so that it leaves the feed its room. */
 export function AlertsSetupCard() {
-  const styles = useStyles();
   const [open, setOpen] = useState(false);
   if (!useAlertsSetup().offered) return null;
   return (
@@ -39,9 +48,9 @@ export function AlertsSetupCard() {
       <Row gap={0}>
         <Fill>
           <InfoRow
-            icon="notifications"
+            icon="notice"
             title="Choose your alerts"
-            detail="Hear first about the kinds you like"
+            detail="Hear only about the kinds you like"
             aria-expanded={open}
             onPress={() => setOpen(!open)}
           />
@@ -59,12 +68,7 @@ export function AlertsSetupCard() {
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  card: {
-    marginBottom: space.row,
-    padding: 14,
-    borderWidth: 2,
-    borderColor: colors.tones.accent.tint,
-  },
+const styles = StyleSheet.create({
+  card: { marginBottom: space.row, paddingVertical: space.row },
   dismiss: { marginRight: -10 },
-}));
+});

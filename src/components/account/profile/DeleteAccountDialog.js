@@ -26,8 +26,8 @@ export function DeleteAccountDialog({ onClose }) {
   return (
     <Dialog
       title="Delete your account?"
-      message="Your profile, favorites, notifications and settings are removed for good."
-      onClose={onClose}
+      message="Your profile, favorites, notes, notifications and settings are removed for good."
+      onClose={deleting ? undefined : onClose}
     >
       <Text variant="detailStrong">{PROMPT}</Text>
       <InputBox
@@ -43,7 +43,7 @@ export function DeleteAccountDialog({ onClose }) {
           Use capital letters
         </Text>
       )}
-      {error && <Banner role="alert" tone="danger" icon="alert-circle" message={error.message} />}
+      {error && <Banner role="alert" tone="danger" message={error.message} />}
       <Button
         kind="danger"
         label="Delete account"

@@ -4,20 +4,15 @@ import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { DiskService } from '../DiskService';
+import { prepareChannels } from './channels';
 
-const CHANNEL = 'opportunities';
+// Expo Go on Android has no remote push, and its token calls throw. Local alerts work there.
+const hasTokens = () => !(Platform.OS === 'android' && isRunningInExpoGo());
 
-// Expo Go on Android has no remote push, and its token calls throw.
-const isUnavailable = () => Platform.OS === 'android' && isRunningInExpoGo();
-
-async function readPermission(ask) {
+/** Prompts only if `ask`. The same permission covers pushes and the phone's own alarms. */
+async function readPermission({ ask }) {
   // Android shows no permission prompt until a channel exists.
-  if (Platform.OS === 'android') {
-    await Notifications.setNotificationChannelAsync(CHANNEL, {
-      name: 'Opportunities and deadlines',
-      importance: Notifications.AndroidImportance.DEFAULT,
-    });
-  }
+  await prepareChannels();
   const { status, canAskAgain } = await (ask
     ? Notifications.requestPermissionsAsync()
     : Notifications.getPermissionsAsync());
@@ -28,27 +23,42 @@ async function readPermission(ask) {
 }
 
 export const PushGateway = {
-  /** The permission, with the native APNs or FCM token when granted. Prompts only if `ask`. */
+  readPermission,
+
+  /** The permission, with the native APNs or FCM token when granted. Offline, it can wait long. */
   async register({ ask }) {
-    const permission = isUnavailable() ? 'unavailable' : await readPermission(ask);
+    const permission = hasTokens() ? await readPermission({ ask }) : 'unavailable';
     if (permission !== 'granted') return { permission };
     const device = await Notifications.getDevicePushTokenAsync().catch(() => null);
     return { permission, token: device?.data, platform: Platform.OS };
   },
 
-  /** Calls `listener({ payload, tapped })`, also for the tap that started the app. */
+  /** Stops pushes to this device: at once on iOS, and on Android only with a connection. */
+  async unregister() {
+    if (hasTokens()) await Notifications.unregisterForNotificationsAsync();
+  },
+
+  /**
+   * Calls `listener({ payload, tapped, button })`, also for the tap that started the app.
+   * `button` names the notification's own button, if that was pressed.
+   */
   onReceive(listener) {
-    const report = (notification, tapped) =>
-      listener({ payload: notification.request.content.data ?? {}, tapped });
-    const handleTap = ({ notification }) => {
+    const report = (notification, tapped, button) =>
+      listener({ payload: notification.request.content.data ?? {}, tapped, button });
+    const handleTap = ({ notification, actionIdentifier }) => {
       Notifications.clearLastNotificationResponse();
-      report(notification, true);
+      const onButton = actionIdentifier !== Notifications.DEFAULT_ACTION_IDENTIFIER;
+      // Android leaves a notification up after its button is pressed.
+      if (onButton)
+        Notifications.dismissNotificationAsync(notification.request.identifier).catch(() => {});
+      report(notification, true, onButton ? actionIdentifier : undefined);
     };
     Notifications.setNotificationHandler({
       handleNotification: async () => ({
         shouldShowBanner: true,
         shouldShowList: true,
-        shouldPlaySound: false,
+        // Android shows no banner for a silent notification.
+        shouldPlaySound: true,
         shouldSetBadge: false,
       }),
     });
@@ -62,7 +72,7 @@ export const PushGateway = {
   },
 
   onTokenChange(listener) {
-    if (isUnavailable()) return () => {};
+    if (!hasTokens()) return () => {};
     const subscription = Notifications.addPushTokenListener(({ data }) => listener(data));
     return () => subscription.remove();
   },

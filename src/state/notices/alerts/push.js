@@ -1,25 +1,31 @@
+// The two ways in which news reaches a closed app: this device's push token, and the background task.
 import { create } from 'zustand';
-import { isPushReceipt } from '../../../domain/storage/storedShapes';
-import { DeviceTokenService } from '../../../services/supabase/DeviceTokenService';
-import { DiskService } from '../../../services/device/DiskService';
+import { isText, shaped } from '../../../domain/shapes';
+import { BackgroundService } from '../../../services/device/alerts/BackgroundService';
 import { PushGateway } from '../../../services/device/alerts/PushGateway';
-import { markRead, reloadNotices } from '../notices';
-import { reload } from '../../app/queryClient';
+import { DiskService } from '../../../services/device/DiskService';
+import { DeviceTokenService } from '../../../services/supabase/DeviceTokenService';
 import { currentMemberId } from '../../account/session';
-import { showToast } from '../../app/toast';
-import { oneAtATime } from '../../app/oneAtATime';
+import { oneAtATime } from '../../../domain/oneAtATime';
+import { refreshPermission } from './permission';
 
-export const usePush = create(() => ({ permission: null, token: null, platform: null }));
+export const usePush = create(() => ({ token: null, platform: null, runsInBackground: false }));
 
 const inOrder = oneAtATime();
+// A failure here is made good at the next start, foreground, reconnect or background run.
+const attempt = (task) => inOrder(task).catch(() => {});
+
 // Registering once a run also restores a token that the server has dropped.
 let registeredId = null;
+let unregistering;
 
-/** Makes the server's record of this device match who is signed in on it. */
-async function reconcileToken() {
+const readReceipt = () =>
+  DiskService.device.read('pushReceipt', shaped({ id: isText, token: isText }));
+
+async function matchServer() {
   const memberId = currentMemberId();
   const { token, platform } = usePush.getState();
-  let receipt = await DiskService.device.read('pushReceipt', isPushReceipt);
+  let receipt = await readReceipt();
 
   if (receipt && (receipt.memberId !== memberId || (token && receipt.token !== token))) {
     await DeviceTokenService.release(receipt);
@@ -32,41 +38,39 @@ async function reconcileToken() {
   }
 }
 
-// A failure here is made good at the next start, foreground or reconnect.
-const reconcile = () => inOrder(reconcileToken).catch(() => {});
+// After sign-out, the task stays only until it has released the token.
+async function matchBackgroundTask() {
+  const wanted = Boolean(currentMemberId() ?? (await readReceipt()));
+  usePush.setState({ runsInBackground: await BackgroundService.setWanted(wanted) });
+}
+
+/** Makes the server's record of this device, and the background task, match who is signed in. */
+export function reconcileDevice() {
+  attempt(matchServer);
+  return attempt(matchBackgroundTask);
+}
 
 export async function syncPush({ ask = false } = {}) {
   // First, since the system can take long over a token and a former member's must go now.
-  reconcile();
-  if (!currentMemberId()) return;
-  usePush.setState(await PushGateway.register({ ask }).catch(() => ({})));
-  await reconcile();
+  reconcileDevice();
+  if (!currentMemberId() || (await refreshPermission({ ask })) !== 'granted') return;
+  await unregistering;
+  const { token, platform } = await PushGateway.register({ ask: false }).catch(() => ({}));
+  if (token) usePush.setState({ token, platform });
+  await attempt(matchServer);
+}
+
+export const allowAlerts = () => syncPush({ ask: true });
+
+export function replaceToken(token) {
+  // Before the first registration the event only echoes register().
+  if (!usePush.getState().token) return;
+  usePush.setState({ token });
+  attempt(matchServer);
 }
 
 export function leavePush() {
-  PushGateway.dismissAll().catch(() => {});
-  reconcile();
-}
-
-export const openPushSettings = () =>
-  PushGateway.openSettings().catch(() => showToast('Couldn’t open settings'));
-
-/** Follows pushes and token changes. `openItem(id)` is called when a push is tapped. */
-export function watchPush(openItem) {
-  const stops = [
-    PushGateway.onReceive(({ payload, tapped }) => {
-      reloadNotices();
-      if (payload.kind === 'new_item') reload('feed');
-      if (!tapped || !payload.opportunityId) return;
-      markRead(payload);
-      openItem(payload.opportunityId);
-    }),
-    PushGateway.onTokenChange((token) => {
-      // Before the first registration the event only echoes register().
-      if (!usePush.getState().token) return;
-      usePush.setState({ token });
-      reconcile();
-    }),
-  ];
-  return () => stops.forEach((stop) => stop());
+  usePush.setState({ token: null });
+  unregistering = PushGateway.unregister().catch(() => {});
+  reconcileDevice();
 }

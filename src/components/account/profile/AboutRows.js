@@ -1,26 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import { AboutService } from '../../../services/device/AboutService';
-import { Card } from '../../ui/content/Card';
 import { InfoRow } from '../../ui/content/InfoRow';
+import { LinkRow } from '../../ui/content/LinkRow';
+import { RowGroup } from '../../ui/content/RowGroup';
 
-export function AboutCard() {
+export function AboutRows() {
   const navigation = useNavigation();
   return (
-    <Card title="About">
-      <InfoRow
-        icon="shield-checkmark"
+    <RowGroup title="About">
+      <LinkRow
+        icon="privacy"
         tone="neutral"
         title="Privacy"
         detail="What we keep, and why"
-        endIcon="chevron-forward"
         onPress={() => navigation.navigate('Privacy')}
       />
       <InfoRow
-        icon="information-circle"
+        icon="info"
         tone="neutral"
         title="Foothold"
         detail={`Version ${AboutService.version}`}
       />
-    </Card>
+    </RowGroup>
   );
 }

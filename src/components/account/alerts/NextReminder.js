@@ -1,0 +1,59 @@
+import { useEffect } from 'react';
+import { findNextReminder } from '../../../domain/alarms/nextReminder';
+import { AlarmService } from '../../../services/device/alerts/AlarmService';
+import { useMemberProfile } from '../../../state/account/profile';
+import { useFavorite } from '../../../state/favorites/favorites';
+import { syncAlarmsIfStale, useAlarms } from '../../../state/notices/alerts/alarms';
+import { IconTile } from '../../ui/content/IconTile';
+import { Fill, Row } from '../../ui/content/Row';
+import { Text } from '../../ui/content/Text';
+import { Button } from '../../ui/controls/Button';
+import { useAlarmObstacle } from './useAlarmObstacle';
+
+function describe(next, obstacle, fullAfter) {
+  if (next.reason) return { title: 'No reminder', detail: next.reason };
+  if (!AlarmService.canRing) {
+    return {
+      title: 'No alarm in a browser',
+      detail: `Add it to your calendar, or the phone app can remind you ${next.when}.`,
+    };
+  }
+  if (obstacle) return { title: 'No reminder', detail: obstacle.reason, remedy: obstacle.remedy };
+  if (fullAfter && next.day > fullAfter) {
+    return {
+      title: 'Reminder not set yet',
+      detail: `It is due ${next.when}, and is set once nearer ones have made room.`,
+    };
+  }
+  return { title: `Reminder ${next.when}`, detail: next.lead, isSet: true };
+}
+
+function Reminder({ favorite, profile }) {
+  const { clock, fullAfter } = useAlarms();
+  const obstacle = useAlarmObstacle(profile);
+  const next = findNextReminder(favorite, profile, clock);
+  const { title, detail, remedy, isSet } = describe(next, obstacle, fullAfter);
+  return (
+    <Row>
+      <IconTile icon={isSet ? 'reminder' : 'alertsOff'} tone={isSet ? 'accent' : 'neutral'} />
+      <Fill>
+        <Text variant="detailStrong">{title}</Text>
+        <Text variant="caption" color="muted">
+          {detail}
+        </Text>
+      </Fill>
+      {remedy && <Button small kind="tinted" {...remedy} />}
+    </Row>
+  );
+}
+
+/** When a saved item next rings on this phone, or why it will not. */
+export function NextReminder({ item }) {
+  const favorite = useFavorite(item.id);
+  const profile = useMemberProfile();
+  const planned = useAlarms((state) => state.clock !== null);
+  useEffect(() => {
+    syncAlarmsIfStale();
+  }, []);
+  return favorite && profile && planned ? <Reminder favorite={favorite} profile={profile} /> : null;
+}

@@ -1,0 +1,8 @@
+// A browser runs nothing once its tab is closed.
+export const AlarmService = {
+  canRing: false,
+  pendingDays: async () => [],
+  async hold() {},
+  async show() {},
+  areRemindersBlocked: async () => false,
+};

@@ -1,0 +1,4 @@
+export const BackgroundService = {
+  define() {},
+  setWanted: async () => false,
+};

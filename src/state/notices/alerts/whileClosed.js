@@ -1,0 +1,49 @@
+import { isQuietHour } from '../../../domain/alarms/clock';
+import { localToday } from '../../../domain/dates';
+import { noticeAlert } from '../../../domain/notices/noticeAlert';
+import { isText } from '../../../domain/shapes';
+import { AlarmService } from '../../../services/device/alerts/AlarmService';
+import { DiskService } from '../../../services/device/DiskService';
+import { NoticeService } from '../../../services/supabase/NoticeService';
+import { readProfile } from '../../account/profile';
+import { currentMemberId } from '../../account/session';
+import { restoreDevice } from '../../app/lifecycle';
+import { oneAtATime } from '../../../domain/oneAtATime';
+import { syncAccount } from '../../outbox/accountData';
+import { syncAlarms } from './alarms';
+import { refreshPermission } from './permission';
+import { reconcileDevice } from './push';
+
+const inOrder = oneAtATime();
+
+/** Stands in for a push, with one notification for all that is unread and not yet announced. */
+async function announceUnread(memberId) {
+  const disk = DiskService.account(memberId);
+  const news = await NoticeService.loadUnannounced(
+    memberId,
+    (await disk.read('announced', isText)) ?? null,
+  );
+  if (!news || memberId !== currentMemberId()) return;
+
+  const { hasGateway } = readProfile();
+  if (!hasGateway && isQuietHour(new Date().getHours())) return;
+  // Stored first, and for what a gateway pushed too, so that nothing is ever announced twice.
+  await disk.write({ announced: news.newestAt });
+  if (!hasGateway) await AlarmService.show(noticeAlert(news, localToday()), 'notices');
+}
+
+/** The background task's work. The system may have started the app for this alone. */
+export const catchUpWhileClosed = () =>
+  inOrder(async () => {
+    await restoreDevice();
+    await reconcileDevice();
+    const memberId = currentMemberId();
+    if (!memberId) return;
+
+    const permission = await refreshPermission();
+    // Before the network too: a new time zone needs no server, and the system may cut us short.
+    await syncAlarms();
+    if (!(await syncAccount())) return;
+    await syncAlarms();
+    if (permission === 'granted') await announceUnread(memberId);
+  });

@@ -1,0 +1,106 @@
+import { BackgroundTaskResult } from 'expo-background-task';
+import {
+  eventually,
+  holdsAlarms,
+  killApp,
+  openApp,
+  runInBackground,
+  setHour,
+  setOnline,
+  shownTitles,
+  startEachOnNewPhone,
+} from '../support/alertRig.js';
+import { createMember, insertItem, insertItems, sql } from '../support/backend.js';
+import { system } from '../support/phoneSystem.js';
+import { addFavorites, addNotices, inDays, rowsOf } from '../support/records.js';
+
+let app, member, item;
+
+const setGateway = (isSet) => sql('update private.delivery_state set has_gateway = $1', [isSet]);
+const publish = async (count) => addNotices(member, await insertItems(Array(count).fill({})));
+
+/** The titles that one run shows. */
+async function announced() {
+  system.shown.clear();
+  expect(await runInBackground()).toBe(BackgroundTaskResult.Success);
+  return shownTitles();
+}
+
+startEachOnNewPhone();
+beforeEach(async () => {
+  [member, item] = await Promise.all([createMember(), insertItem(), setGateway(false)]);
+  await addFavorites(member, [item]);
+  app = await openApp(member);
+  await holdsAlarms([3, 9, 10]);
+});
+
+test('with the app closed, a moved deadline moves the alarms', async () => {
+  killApp();
+  await sql('update opportunities set deadline = $1 where id = $2', [inDays(4), item.id]);
+  await runInBackground();
+  expect([...system.pending.keys()].sort()).toEqual([inDays(3), inDays(4)]);
+  expect(system.pending.get(inDays(3)).content.title).toBe('Closes tomorrow');
+});
+
+test('what is unread is announced in one notification, and never again', async () => {
+  await publish(3);
+  expect(await announced()).toEqual(['3 new opportunities']);
+  expect(await announced()).toEqual([]);
+
+  await (await openApp()).signOut();
+  await openApp(member);
+  await publish(1);
+  expect(await announced()).toEqual(['New course']);
+});
+
+test('news waits through the night', async () => {
+  await publish(1);
+  for (const hour of [22, 7]) {
+    setHour(hour);
+    expect(await announced()).toEqual([]);
+  }
+  setHour(8);
+  expect(await announced()).toEqual(['New course']);
+});
+
+test('what a gateway pushes is not announced, even once the gateway is gone', async () => {
+  await Promise.all([setGateway(true), publish(1)]);
+  expect(await announced()).toEqual([]);
+  await setGateway(false);
+  expect(await announced()).toEqual([]);
+});
+
+test('a master switch turned off offline is sent first, and silences the news', async () => {
+  await publish(1);
+  setOnline(false);
+  app.changeProfile({ pushEnabled: false });
+  await app.syncAccount();
+  setOnline(true);
+  expect(await announced()).toEqual([]);
+});
+
+test('a run that cannot reach the server keeps the alarms, and the news for the next', async () => {
+  await publish(1);
+  setOnline(false);
+  expect(await announced()).toEqual([]);
+  await holdsAlarms([3, 9, 10]);
+  setOnline(true);
+  expect(await announced()).toEqual(['New course']);
+});
+
+test('signing out offline silences the phone at once, and the task releases the token later', async () => {
+  await eventually(async () => expect(await rowsOf('device_tokens', member)).toHaveLength(1));
+  await system.deliver(system.pending.get(inDays(3)));
+  setOnline(false);
+  await app.signOut();
+  await holdsAlarms([]);
+  await eventually(() => expect(shownTitles()).toEqual([]));
+  expect(system.takesPushes).toBe(false);
+  await app.reconcileDevice();
+  expect(await rowsOf('device_tokens', member)).toHaveLength(1);
+
+  setOnline(true);
+  await runInBackground();
+  expect(await rowsOf('device_tokens', member)).toEqual([]);
+  expect(system.tasks.size).toBe(0);
+});
