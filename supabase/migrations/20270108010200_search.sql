@@ -39,7 +39,7 @@ $$;
 -- signs, and words typed together or apart. For a course called "AI lab" they are:
 --   'aila', 'ilab', 'lab', 'ab', 'b'      each run of four characters, less spaces and hyphens
 --   ' a', ' ai', ' ail', ' aila', ' l'…   the first one to four from where a word begins
---   '-course'                             its category
+--   '-course'                             its category; a bare '-' would say that it has a hyphen
 create function private.search_keys(p_text text, p_category public.opportunity_category)
 returns tsvector
 language plpgsql immutable strict parallel safe security definer cost 1000
@@ -60,6 +60,9 @@ begin
     keys := keys || array[left(opening, 2), left(opening, 3), left(opening, 4), opening];
     word_at := word_at + char_length(word);
   end loop;
+  if strpos(p_text, '-') > 0 then
+    keys := array_append(keys, '-');
+  end if;
   return array_to_tsvector(keys || ('-' || p_category));
 end;
 $$;
@@ -90,7 +93,7 @@ $$;
 create function private.title_keys(p_term text) returns text
 language plpgsql immutable strict parallel safe set search_path = '' as $$
 declare
-  keys text := private.term_keys(p_term, false);
+  keys text := coalesce(private.term_keys(p_term, false), '-');
   word text;
 begin
   foreach word in array (string_to_array(p_term, ' '))[2:10] loop
@@ -100,22 +103,27 @@ begin
 end;
 $$;
 
--- How to find what is related to a term. All of it is null for a term without words.
--- `letters` are LIKE patterns, which turn most rows away for a fraction of the others' cost.
-create function private.related_search(
-  p_term text, out each_word text[], out together text, out letters text[], out keys text
-)
+-- How to find the items that have each of the words, or all of them run together.
+-- The index slows down with every common key, so this names as few as narrow the search well.
+create function private.related_keys(p_words text[]) returns text
 language plpgsql immutable strict parallel safe set search_path = '' as $$
+declare
+  solid constant text := array_to_string(p_words, '');
+  letters_used constant integer := case when cardinality(p_words) > 2 then 4 else 40 end;
+  each_word text;
+  together text := private.term_keys(left(solid, 4), true);
+  word text;
+  seam integer := 0;
 begin
-  select
-    array_agg(private.word_pattern(word)),
-    array_agg('%' || regexp_replace(word, '.', '\\\&%', 'g') order by char_length(word) desc),
-    string_agg(private.term_keys(word, true), '&')
-  into each_word, letters, keys
-  from (select distinct string_to_table(replace(p_term, '-', ''), ' ')) typed (word)
-  where word <> '';
-  together := private.word_pattern(nullif(translate(p_term, ' -', ''), ''));
-  keys := keys || '|' || private.term_keys(p_term, true);
+  foreach word in array p_words[:10] loop
+    each_word := concat_ws('&', each_word, private.term_keys(left(word, letters_used), true));
+    if seam > 0 and char_length(solid) > 4 then
+      together := together || '&'
+        || private.term_keys(right(left(solid, greatest(seam + 2, 4)), 4), false);
+    end if;
+    seam := seam + char_length(word);
+  end loop;
+  return each_word || case when cardinality(p_words) > 1 then '|' || together else '' end;
 end;
 $$;
 

@@ -60,9 +60,11 @@ declare
   keeps_ended constant boolean := p_view = 'closing' and not p_related and p_organizer is null;
   after_day date := coalesce(p_after_day, 'infinity');
   after_age interval := timestamptz 'epoch' - p_after_published_at;
+  typed text[];
   each_word text[];
   together text;
-  letters text[];
+  -- LIKE patterns, which turn most rows away for a fraction of a regular expression's cost.
+  letters_in_order text[];
   keys tsquery;
 begin
   -- One lower bound: given both today and a cursor, the scan may start from the earlier.
@@ -72,10 +74,17 @@ begin
   end if;
 
   if p_related then
-    select * into each_word, together, letters, keys from private.related_search(p_term);
-    if each_word is null then
+    typed := array_remove(string_to_array(replace(p_term, '-', ''), ' '), '');
+    if cardinality(typed) = 0 then
       return '{}';
     end if;
+    select
+      array_agg(private.word_pattern(word)),
+      array_agg('%' || regexp_replace(word, '.', '\\\&%', 'g') order by char_length(word) desc)
+    into each_word, letters_in_order
+    from (select distinct unnest(typed)) once (word);
+    together := private.word_pattern(array_to_string(typed, ''));
+    keys := private.related_keys(typed);
   else
     keys := private.title_keys(p_term);
   end if;
@@ -89,7 +98,7 @@ begin
         case
           when p_term is null then true
           when not p_related then strpos(search_title, p_term) > 0
-          else words like all (letters) and strpos(search_title, p_term) = 0
+          else words like all (letters_in_order) and strpos(search_title, p_term) = 0
             and (words ~ all (each_word) or words ~ together)
         end as matches
       from public.opportunities, lateral (
@@ -112,8 +121,7 @@ begin
     near as materialized (select id, matches from listed order by day, age, id limit reach),
     anywhere as materialized (
       select id, day, age from listed
-      where p_term is not null and matches
-        and (keys is null or private.search_keys(words, category) @@ keys)
+      where p_term is not null and matches and private.search_keys(words, category) @@ keys
     )
     select case
       when count(*) = p_count or (select count(*) from near) < reach
