@@ -1,11 +1,11 @@
 import { useCallback } from 'react';
 import { AlertsSetupCard } from '../components/account/alerts/AlertsSetupCard';
 import { CacheNote } from '../components/feed/CacheNote';
-import { emptyFeed, isFiltered, NO_MATCH } from '../components/feed/emptyFeed';
+import { emptyFeed, isFiltered } from '../components/feed/emptyFeed';
 import { FeedCard } from '../components/feed/FeedCard';
 import { FeedFilters } from '../components/feed/FeedFilters';
+import { NoTitleMatch } from '../components/feed/NoTitleMatch';
 import { RefreshButton } from '../components/ui/controls/RefreshButton';
-import { StateMessage } from '../components/ui/feedback/StateMessage';
 import { ListView } from '../components/ui/layout/ListView';
 import { Screen } from '../components/ui/layout/Screen';
 import { ScreenTitle } from '../components/ui/layout/ScreenTitle';
@@ -56,9 +56,7 @@ export function FeedScreen() {
           <>
             {view === 'closing' && !isFiltered(criteria) && <AlertsSetupCard />}
             {search !== '' && cacheNote}
-            {onlyRelated && (
-              <StateMessage compact {...NO_MATCH} message="No title has those exact words." />
-            )}
+            {onlyRelated && <NoTitleMatch />}
           </>
         }
         footer={search === '' && cacheNote}

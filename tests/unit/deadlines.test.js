@@ -9,12 +9,13 @@ import { groupFavorites } from '../../src/domain/favorites/favorites.js';
 import { anItem, titlesOf, TODAY } from '../support/items.js';
 
 test.each([
-  ['2027-01-07', { label: 'closes today', soon: true, urgent: true }],
-  ['2027-01-08', { label: 'closes in 1 day' }],
-  ['2027-01-10', { urgent: true }],
-  ['2027-01-11', { urgent: false }],
-  ['2027-01-21', { label: 'closes in 14 days', soon: true }],
-  ['2027-01-22', { soon: false }],
+  ['2027-01-07', { label: 'closes today', urgency: 'now' }],
+  ['2027-01-08', { label: 'closes in 1 day', urgency: 'now' }],
+  ['2027-01-09', { urgency: 'week' }],
+  ['2027-01-14', { urgency: 'week' }],
+  ['2027-01-15', { urgency: 'fortnight' }],
+  ['2027-01-21', { label: 'closes in 14 days', urgency: 'fortnight' }],
+  ['2027-01-22', { urgency: null }],
 ])('the countdown to %s', (deadline, expected) => {
   expect(countdown(anItem({ deadline }), TODAY)).toMatchObject(expected);
 });

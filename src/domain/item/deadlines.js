@@ -10,7 +10,6 @@ import {
 import { plural } from '../text.js';
 
 const BADGE_DAYS = 14;
-const URGENT_DAYS = 3;
 
 function urgencyOf(days) {
   if (days <= 1) return 'now';
@@ -26,8 +25,6 @@ export function countdown({ deadline, status }, today) {
     days,
     label: days === 0 ? 'closes today' : `closes in ${plural(days, 'day')}`,
     urgency: urgencyOf(days),
-    soon: days <= BADGE_DAYS,
-    urgent: days <= URGENT_DAYS,
   };
 }
 
