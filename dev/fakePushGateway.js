@@ -77,7 +77,10 @@ export async function startFakePushGateway({ port, host = '127.0.0.1', onSend })
     forgetToken(token) {
       faults.byToken.set(token, 410);
     },
-    /** Fails this token alone. `status` can be a promise, to answer late. */
+    /** Never answers for this token. */
+    stallToken(token) {
+      faults.byToken.set(token, new Promise(() => {}));
+    },
     failToken(token, status) {
       faults.byToken.set(token, status);
     },

@@ -1,125 +1,104 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../components/ui/controls/Button';
 import { GuestInvite } from '../components/account/GuestInvite';
-import { ListView } from '../components/ui/layout/ListView';
+import { FoldRow, RestOfFold } from '../components/notices/FoldRow';
 import { NoticeRow } from '../components/notices/NoticeRow';
+import { Button } from '../components/ui/controls/Button';
 import { RefreshButton } from '../components/ui/controls/RefreshButton';
+import { ListView } from '../components/ui/layout/ListView';
 import { Screen } from '../components/ui/layout/Screen';
 import { ScreenTitle } from '../components/ui/layout/ScreenTitle';
-import { Text } from '../components/ui/content/Text';
+import { REMINDER_LEAD_DAYS } from '../domain/notices/noticeKinds';
 import { useOnFocus } from '../hooks/useOnFocus';
 import { useOpenItem } from '../hooks/useOpenItem';
-import { space } from '../config/theme';
-import { withDayHeadings } from '../domain/notices/notices';
-import { useToday } from '../state/app/device';
-import {
-  markAllRead,
-  markRead,
-  reloadNotices,
-  useNotices,
-  useUnreadCount,
-} from '../state/notices/notices';
 import { useMember } from '../state/account/session';
-import { useAction } from '../state/app/useAction';
+import { reloadNotices } from '../state/notices/noticeCache';
+import { useUnreadCount } from '../state/notices/notices';
+import { markAllRead, markRead } from '../state/notices/readMarks';
+import { useNoticeList } from '../state/notices/useNoticeList';
 
 const INVITATION = {
-  icon: 'notifications',
+  icon: 'noticeActive',
   title: 'Never miss a deadline',
   message: 'Notifications come with a free account.',
   benefits: [
     {
-      icon: 'sparkles',
+      icon: 'new',
       tone: 'course',
       title: 'New opportunities',
       detail: 'Only of the kinds you choose',
     },
     {
-      icon: 'alarm',
-      tone: 'danger',
+      icon: 'reminder',
+      tone: 'warning',
       title: 'Deadline reminders',
-      detail: '3 days before a favorite closes',
+      detail: `${REMINDER_LEAD_DAYS} days before a favorite closes`,
+    },
+    {
+      icon: 'moved',
+      tone: 'accent',
+      title: 'Word of changes',
+      detail: 'When a favorite’s date moves, or it is withdrawn',
     },
   ],
 };
 
 const EMPTY = {
-  icon: 'notifications-outline',
+  icon: 'noticeActive',
   title: 'No notifications yet',
-  message: 'New opportunities and reminders for your favorites will arrive here.',
+  message:
+    'New opportunities arrive here. Save one, and you’ll hear when it’s about to close or its deadline moves.',
 };
 
-const rowType = (row) => (row.heading ? 'heading' : 'notice');
+const rowType = (row) => row.type;
 
-function NoticeList({ memberId, hasUnread }) {
-  const notices = useNotices(memberId);
-  const today = useToday();
+function MemberNotices({ memberId }) {
+  const { list, toggleFold } = useNoticeList(memberId);
+  const unread = useUnreadCount();
   const openItem = useOpenItem();
-  const [marking, run] = useAction();
-  const rows = useMemo(() => withDayHeadings(notices.rows, today), [notices.rows, today]);
   useOnFocus(reloadNotices);
 
   const renderRow = useCallback(
     (row) => {
-      if (row.heading)
-        return (
-          <Text variant="label" color="muted" level={2} style={styles.day}>
-            {row.heading}
-          </Text>
-        );
-      function handlePress() {
-        if (!row.readAt) markRead(row);
-        openItem(row.opportunityId);
+      function handleOpen(notice) {
+        if (!notice.readAt) markRead(notice);
+        openItem(notice.opportunityId);
       }
-      return <NoticeRow notice={row} onPress={handlePress} />;
+      if (row.type === 'fold') return <FoldRow row={row} onPress={toggleFold} />;
+      if (row.type === 'rest') return <RestOfFold row={row} onRetry={reloadNotices} />;
+      return <NoticeRow row={row} onPress={handleOpen} />;
     },
-    [openItem],
+    [openItem, toggleFold],
   );
 
   return (
-    <ListView
-      list={{ ...notices, rows, refresh: reloadNotices }}
-      header={
-        hasUnread && (
+    <Screen>
+      <ScreenTitle title="Notifications">
+        {unread > 0 && list.rows.length > 0 && (
           <Button
             small
-            kind="tinted"
-            icon="checkmark-done"
+            kind="plain"
             label="Mark all read"
-            busy={marking}
-            onPress={() => run(markAllRead)}
+            onPress={markAllRead}
             style={styles.markAll}
           />
-        )
-      }
-      renderRow={renderRow}
-      getRowType={rowType}
-      empty={EMPTY}
-    />
+        )}
+        <RefreshButton onRefresh={reloadNotices} />
+      </ScreenTitle>
+      <ListView list={list} renderRow={renderRow} getRowType={rowType} empty={EMPTY} gap={0} />
+    </Screen>
   );
 }
 
 export function NotificationsScreen() {
   const member = useMember();
-  const unread = useUnreadCount();
+  if (member) return <MemberNotices memberId={member.id} />;
   return (
     <Screen>
-      <ScreenTitle
-        title="Notifications"
-        subtitle={unread ? `${unread} unread` : 'New items and deadline reminders'}
-      >
-        {member && <RefreshButton onRefresh={reloadNotices} />}
-      </ScreenTitle>
-      {member ? (
-        <NoticeList memberId={member.id} hasUnread={unread > 0} />
-      ) : (
-        <GuestInvite {...INVITATION} />
-      )}
+      <ScreenTitle title="Notifications" />
+      <GuestInvite {...INVITATION} />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  markAll: { marginBottom: space.row },
-  day: { marginTop: 8, marginBottom: -4 },
-});
+const styles = StyleSheet.create({ markAll: { paddingHorizontal: 0 } });

@@ -93,6 +93,7 @@ end;
 $$;
 
 -- A later change renews the member's one notice, which keeps its first "from" while it is unread.
+-- A move back to that date is told as such: the member may have had a push about the one between.
 create function private.write_changes(p_job private.notice_jobs, p_members uuid[], p_at timestamptz)
 returns setof uuid
 language plpgsql set search_path = '' as $$
@@ -110,17 +111,17 @@ begin
     read_at = null,
     deadline = excluded.deadline,
     start_date = excluded.start_date,
-    previous_deadline = case when known.read_at is null
-      then known.previous_deadline else excluded.previous_deadline end,
-    previous_start_date = case when known.read_at is null
-      then known.previous_start_date else excluded.previous_start_date end
+    (previous_deadline, previous_start_date) = (
+      select (since).previous_deadline, (since).previous_start_date
+      from (
+        select case
+          when known.read_at is null and (known.previous_deadline, known.previous_start_date)
+            is distinct from (excluded.deadline, excluded.start_date)
+          then known else excluded
+        end as since
+      ) chosen
+    )
   returning user_id;
-
-  -- A date that is back where the member last knew it is no news.
-  delete from public.notices
-  where opportunity_id = p_job.item_ids[1] and kind = 'deadline_changed'
-    and user_id between p_members[1] and p_members[cardinality(p_members)]
-    and (deadline, start_date) is not distinct from (previous_deadline, previous_start_date);
 end;
 $$;
 

@@ -7,11 +7,9 @@ import {
 } from '../support/backend.js';
 import { fillNewItem } from '../support/editorForm.js';
 import { expect, test } from '../support/flowTest.js';
-import { addFavorites, addNotices, archive, rowsOf } from '../support/records.js';
+import { unreadOnServer } from '../support/notices.js';
+import { addFavorites, addNotices, rowsOf } from '../support/records.js';
 import { shiftDay } from '../../src/domain/dates.js';
-
-const unreadOnServer = async (member) =>
-  (await rowsOf('notices', member)).filter((row) => !row.read_at).length;
 
 async function joinWithAlerts(phone) {
   const member = await createMember();
@@ -30,10 +28,12 @@ test('acceptance 7: only members with the category on get the notice and the pus
 }) => {
   const [keenPhone, quietPhone] = [await otherPhone(), await otherPhone()];
   const [keen, quiet] = [await joinWithAlerts(keenPhone), await joinWithAlerts(quietPhone)];
-  await Promise.all([
-    quietPhone.page.waitForResponse(/set_category/),
-    quietPhone.toggle('Internship').click(),
-  ]);
+  await quietPhone.press('Kinds to hear about');
+  await quietPhone.toggle('Internship').click();
+  await quietPhone.press('Done');
+  await expect
+    .poll(async () => (await rowsOf('notification_prefs', quiet))[0].categories)
+    .not.toContain('internship');
 
   await app.signIn(await createMember({ editor: true }), 'Editor');
   await fillNewItem(app, { Category: 'Internship', Title: 'Summer Intern' });
@@ -48,7 +48,9 @@ test('acceptance 7: only members with the category on get the notice and the pus
   expect(pushesTo(gateway, quiet)).toEqual([]);
 });
 
-test('acceptance 8: opening one of two unread notices leaves a badge of 1', async ({ app }) => {
+test('acceptance 8: opening one of two unread notices leaves a badge of 1 @slow', async ({
+  app,
+}) => {
   const [member, items] = await Promise.all([createMember(), insertItems([{}, {}])]);
   await addNotices(member, items);
   await app.signIn(member, 'Notifications, 2 unread');
@@ -74,17 +76,26 @@ test('acceptance 10: two runs of the daily job make one reminder', async ({ app,
   await expect.poll(() => pushesTo(gateway, member)).toHaveLength(1);
 });
 
-test('"Mark all read" covers pages not yet loaded, and days head the list', async ({ app }) => {
-  const [member, oldest] = await Promise.all([createMember(), insertItem()]);
-  await addNotices(member, await insertItems(Array.from({ length: 44 }, () => ({}))));
+test('"Mark all read" works offline, and covers pages not yet loaded but no later notice', async ({
+  app,
+}) => {
+  const [member, [oldest, latest, ...items]] = await Promise.all([
+    createMember(),
+    insertItems(Array.from({ length: 46 }, () => ({}))),
+  ]);
+  await addNotices(member, items, { kind: 'deadline_soon' });
   await addNotices(member, [oldest], { daysAgo: 1 });
-  await archive(oldest);
   await app.signIn(member, 'Notifications, 45 unread');
-  await app.sees('Today');
+  await app.sees('Deadline reminder');
+  await app.goOffline();
+  await addNotices(member, [latest]);
   await app.press('Mark all read');
   await expect(app.tab('unread')).toBeHidden();
-  expect(await unreadOnServer(member)).toBe(0);
-  await app.scrollTo(app.text('This opportunity is no longer available'));
+
+  await app.goOnline();
+  await expect(app.tab('Notifications, 1 unread')).toBeVisible();
+  expect(await unreadOnServer(member)).toBe(1);
+  await app.scrollTo(app.button(`New course. ${oldest.title}`));
   await app.sees('Yesterday');
 });
 

@@ -1,72 +1,51 @@
-import { View } from 'react-native';
-import { categoryIcons } from '../../config/theme';
-import { countdown, describeDates, describeDeadline } from '../../domain/item/deadlines';
-import { capitalize } from '../../domain/text';
+import { StyleSheet } from 'react-native';
+import { isOver } from '../../domain/item/deadlines';
+import { describeNotice } from '../../domain/notices/noticeKinds';
 import { useToday } from '../../state/app/device';
-import { Card } from '../ui/content/Card';
-import { IconTile } from '../ui/content/IconTile';
-import { Fill } from '../ui/content/Row';
+import { DateBlock } from '../item/DateBlock';
+import { Icon } from '../ui/content/Icon';
+import { Fill, Row } from '../ui/content/Row';
 import { Text } from '../ui/content/Text';
-import { themedStyles } from '../ui/theming';
+import { useColors } from '../ui/theming';
+import { RowFrame } from './RowFrame';
+import { RowTitle, UnreadDot } from './Unread';
 
-function present({ kind, item }, today) {
-  const isReminder = kind === 'deadline_soon';
-  const eyebrow = isReminder ? 'Deadline reminder' : `New ${item?.category ?? 'opportunity'}`;
-  if (!item) {
-    return {
-      eyebrow,
-      icon: 'eye-off',
-      tone: 'neutral',
-      title: 'This opportunity is no longer available',
-    };
-  }
-  const left = isReminder && countdown(item, today);
-  return {
-    eyebrow,
-    icon: isReminder ? 'alarm' : categoryIcons[item.category],
-    tone: isReminder ? 'danger' : item.category,
-    title: item.title,
-    detail: left
-      ? capitalize(left.label)
-      : (describeDeadline(item, today) ?? describeDates(item, today)),
-  };
-}
-
-export function NoticeRow({ notice, onPress }) {
-  const styles = useStyles();
-  const { eyebrow, icon, tone, title, detail } = present(notice, useToday());
+export function NoticeRow({ row: { notice, first, last }, onPress }) {
+  const today = useToday();
+  const { item } = notice;
+  const { label, icon, tone, detail } = describeNotice(notice, today);
+  const color = useColors().tones[tone].text;
   const unread = !notice.readAt;
   return (
-    <Card
-      label={[unread && 'Unread', eyebrow, title, detail].filter(Boolean).join('. ')}
-      onPress={onPress}
-      style={styles.row}
+    <RowFrame
+      first={first}
+      last={last}
+      label={[unread && 'Unread', label, item.title, detail].filter(Boolean).join('. ')}
+      onPress={() => onPress(notice)}
     >
-      <IconTile icon={icon} tone={tone} />
-      <Fill style={styles.words}>
-        <Text variant="label" color={unread ? 'accent' : 'muted'}>
-          {eyebrow}
-        </Text>
-        <Text
-          variant={unread ? 'bold' : 'body'}
-          color={unread ? 'text' : 'secondary'}
-          numberOfLines={3}
-        >
-          {title}
-        </Text>
-        {detail && (
-          <Text variant="detail" color="muted">
-            {detail}
-          </Text>
-        )}
+      <DateBlock small item={item} muted={item.status === 'archived' || isOver(item, today)} />
+      <Fill>
+        <RowTitle unread={unread}>{item.title}</RowTitle>
+        <Row wrap gap={0} style={styles.facts}>
+          <Row gap={4} style={styles.fact}>
+            <Icon name={icon} size={14} color={color} />
+            <Text variant="captionStrong" color={color} style={styles.fact}>
+              {label}
+            </Text>
+          </Row>
+          {detail ? (
+            <Text variant="caption" color="secondary" style={styles.fact}>
+              {detail}
+            </Text>
+          ) : null}
+        </Row>
       </Fill>
-      {unread && <View style={styles.dot} />}
-    </Card>
+      {unread && <UnreadDot />}
+    </RowFrame>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'flex-start' },
-  words: { gap: 2 },
-  dot: { width: 10, height: 10, marginTop: 3, borderRadius: 5, backgroundColor: colors.accent },
-}));
+const styles = StyleSheet.create({
+  facts: { columnGap: 8 },
+  fact: { flexShrink: 1 },
+});

@@ -1,15 +1,15 @@
 import { formatDay } from '../dates.js';
-import { countdown, describeDates, describeDeadline } from '../item/deadlines.js';
+import { countdown, describeDeadline } from '../item/deadlines.js';
 import { capitalize } from '../text.js';
 
 /** The server reminds this many days before a deadline: private.reminder_lead_days. */
 export const REMINDER_LEAD_DAYS = 3;
 
-const describeNewItem = ({ item }, today) => ({
+const describeNewItem = ({ item }) => ({
   label: `New ${item.category}`,
   icon: item.category,
   tone: item.category,
-  detail: item.rolling ? 'Rolling' : (describeDeadline(item, today) ?? describeDates(item, today)),
+  detail: item.organizer,
 });
 
 function describeReminder({ item, deadline = item.deadline }, today) {
@@ -36,25 +36,29 @@ function describeChange({ deadline, previousDeadline, startDate, previousStartDa
       : ['Start date changed', previousStartDate, startDate];
   const leavesLessTime = to && (!from || to < from);
   const tone = leavesLessTime ? 'warning' : 'accent';
-  return { label, icon: 'dateMoved', tone, detail: describeMove(from, to, today) };
+  return { label, icon: 'moved', tone, detail: describeMove(from, to, today) };
 }
 
 const describeWithdrawal = ({ item }) => ({
   label: 'Withdrawn',
-  icon: 'withdrawn',
+  icon: 'remove',
   tone: 'neutral',
   detail: item.status === 'archived' ? 'No longer on offer' : 'Since restored',
 });
 
 const KINDS = {
-  new_item: describeNewItem,
-  deadline_soon: describeReminder,
-  deadline_changed: describeChange,
-  withdrawn: describeWithdrawal,
+  new_item: { describe: describeNewItem, onlyOnce: true },
+  deadline_soon: { describe: describeReminder, onlyOnce: true },
+  deadline_changed: { describe: describeChange },
+  withdrawn: { describe: describeWithdrawal },
 };
 
 // A newer server can send a kind that this app has never heard of.
-const UNKNOWN = { label: 'Update', icon: 'notices', tone: 'neutral' };
+const UNKNOWN = { label: 'Update', icon: 'notice', tone: 'neutral' };
 
 /** Gives `{ label, icon, tone, detail }`. */
-export const describeNotice = (notice, today) => KINDS[notice.kind]?.(notice, today) ?? UNKNOWN;
+export const describeNotice = (notice, today) =>
+  KINDS[notice.kind]?.describe(notice, today) ?? UNKNOWN;
+
+/** Whether later news can replace such a notice and make it unread again. */
+export const isRenewable = (kind) => !KINDS[kind]?.onlyOnce;

@@ -1,35 +1,43 @@
-import { isText, orNull, shaped } from '../../domain/shapes';
+import { isText, listOf, orNull, shaped } from '../../domain/shapes';
 import { callAsMember } from './connection/api';
 
-const markRead = (memberId, match) =>
-  callAsMember(memberId, (client) =>
-    client
-      .from('notices')
-      .update({ read_at: new Date().toISOString() })
-      .match({ user_id: memberId, ...match })
-      .is('read_at', null),
-  );
+const LAST_UUID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
+
+const isPage = listOf(shaped({ id: isText, createdAt: isText }));
+const isSummary = orNull(shaped({ count: Number.isInteger, newestAt: isText }));
+
+const call = (memberId, name, values, expect) =>
+  callAsMember(memberId, (client) => client.rpc(name, values), { expect });
+
+const cursor = (last) => ({ p_before_created_at: last?.createdAt, p_before_id: last?.id });
 
 export const NoticeService = {
-  loadPage: (memberId, before) =>
-    callAsMember(memberId, (client) =>
-      client.rpc('notices_page', {
-        p_before_created_at: before?.createdAt,
-        p_before_id: before?.id,
-      }),
-    ),
+  /** Notices and folds, from the entry after `last`. */
+  loadPage(memberId, last) {
+    const values = { ...cursor(last), p_folded_since: last?.foldedSince };
+    return call(memberId, 'folded_notices_page', values, isPage);
+  },
 
-  countUnread: (memberId) => callAsMember(memberId, (client) => client.rpc('unread_notice_count')),
+  loadFoldPage(memberId, fold, last) {
+    const start = last ?? { createdAt: fold.createdAt, id: LAST_UUID };
+    const values = { ...cursor(start), p_new_since: fold.foldedSince };
+    return call(memberId, 'notices_page', values, isPage);
+  },
+
+  countUnread: (memberId) => call(memberId, 'unread_notice_count', {}, Number.isInteger),
 
   /** Gives `{ count, newestAt, first }` for what came after `after` and is worth an alert, or null. */
   loadUnannounced: (memberId, after) =>
-    callAsMember(memberId, (client) => client.rpc('unannounced_notices', { p_after: after }), {
-      expect: orNull(shaped({ count: Number.isInteger, newestAt: isText })),
-    }),
+    call(memberId, 'unannounced_notices', { p_after: after }, isSummary),
 
-  /** An item and a kind name one notice, and are all that a push carries. */
-  markRead: (memberId, { opportunityId, kind }) =>
-    markRead(memberId, { opportunity_id: opportunityId, kind }),
-
-  markAllRead: (memberId) => markRead(memberId, {}),
+  /** When the member's notice of this item and kind was made or last renewed. */
+  async loadCreatedAt(memberId, { opportunityId, kind }) {
+    const [notice] = await callAsMember(
+      memberId,
+      (client) =>
+        client.from('notices').select('created_at').match({ opportunity_id: opportunityId, kind }),
+      { expect: listOf(shaped({ created_at: isText })) },
+    );
+    return notice?.created_at;
+  },
 };

@@ -1,5 +1,5 @@
-import { createMember, insertItems, operator } from '../support/backend.js';
-import { dataOf, favorite, idsOf, noticesOf, readAllPages, times, updateItem } from './helpers.js';
+import { createMember, insertItems, operator } from '../../support/backend.js';
+import { dataOf, favorite, idsOf, noticesOf, readAllPages, times, updateItem } from '../helpers.js';
 
 let member;
 beforeEach(async () => {

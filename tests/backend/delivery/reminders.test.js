@@ -1,5 +1,5 @@
-import { hasApplied, STAGES } from '../../src/domain/favorites/stages.js';
-import { REMINDER_LEAD_DAYS } from '../../src/domain/notices/noticeKinds.js';
+import { hasApplied, STAGES } from '../../../src/domain/favorites/stages.js';
+import { REMINDER_LEAD_DAYS } from '../../../src/domain/notices/noticeKinds.js';
 import {
   callFunction,
   createMember,
@@ -7,7 +7,7 @@ import {
   operator,
   sql,
   startPushGateway,
-} from '../support/backend.js';
+} from '../../support/backend.js';
 import {
   addCrowd,
   callAsOperator,
@@ -22,7 +22,7 @@ import {
   setPrefs,
   times,
   updateItem,
-} from './helpers.js';
+} from '../helpers.js';
 
 let gateway;
 let member;

@@ -6,7 +6,7 @@ import {
   instance,
   operator,
   startPushGateway,
-} from '../support/backend.js';
+} from '../../support/backend.js';
 import {
   clearEverything,
   countRows,
@@ -23,7 +23,7 @@ import {
   times,
   today,
   updateItem,
-} from './helpers.js';
+} from '../helpers.js';
 
 const OVER = 'This item is already over. Change its dates to publish.';
 
