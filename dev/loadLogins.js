@@ -1,11 +1,7 @@
 import { runSql } from '../scripts/lib/database.js';
 import { signUpMember } from '../scripts/lib/supabaseClients.js';
+import { loadApplications } from './loadApplications.js';
 import { EDITOR, MEMBER } from './logins.js';
-import { SAVED_SAMPLE_IDS } from './sampleItems.js';
-
-const ADD_FAVORITES = `
-  insert into favorites (user_id, opportunity_id, created_at)
-  select $1, id, published_at from opportunities where id = any ($2)`;
 
 // The favorite that closes in 3 days gets no notice here: it is left for `npm run reminders:run`.
 const ADD_NOTICES = `
@@ -30,6 +26,6 @@ export async function loadLogins(instance, today) {
   await createIfMissing(instance, EDITOR);
   const member = await createIfMissing(instance, MEMBER);
   if (!member) return;
-  await runSql(instance, ADD_FAVORITES, [member.id, SAVED_SAMPLE_IDS]);
+  await loadApplications(instance, member, today);
   await runSql(instance, ADD_NOTICES, [member.id, today]);
 }

@@ -1,99 +1,80 @@
 import { useCallback, useMemo, useState } from 'react';
-import { FavoriteRow } from '../components/favorites/FavoriteRow';
-import { FavoritesSummary } from '../components/favorites/FavoritesSummary';
 import { GuestInvite } from '../components/account/GuestInvite';
-import { InfoRow } from '../components/ui/content/InfoRow';
-import { ListView } from '../components/ui/layout/ListView';
+import { Agenda } from '../components/favorites/Agenda';
+import { ExportDialog } from '../components/favorites/ExportDialog';
+import { useSteadyFavorites } from '../components/favorites/useSteadyFavorites';
+import { IconButton } from '../components/ui/controls/IconButton';
 import { RefreshButton } from '../components/ui/controls/RefreshButton';
 import { Screen } from '../components/ui/layout/Screen';
 import { ScreenTitle } from '../components/ui/layout/ScreenTitle';
+import { describeWeek } from '../domain/favorites/progress';
 import { useOnFocus } from '../hooks/useOnFocus';
-import { syncFavorites } from '../state/favorites/favorites';
 import { useMember } from '../state/account/session';
-import { useFavoriteGroups } from '../state/favorites/useFavoriteGroups';
+import { useToday } from '../state/app/device';
+import { syncAccount } from '../state/outbox/accountData';
 
 const INVITATION = {
-  icon: 'heart',
+  icon: 'favorite',
   title: 'Keep what matters in one place',
   message: 'Favorites come with a free account.',
   benefits: [
     {
-      icon: 'flag',
+      icon: 'deadline',
       tone: 'olympiad',
       title: 'Nearest deadline first',
       detail: 'See what closes this week',
     },
     {
-      icon: 'cloud-offline',
-      tone: 'course',
-      title: 'No signal needed',
-      detail: 'Read and save anywhere',
+      icon: 'checklist',
+      tone: 'internship',
+      title: 'From saved to answered',
+      detail: 'A stage, a checklist and a note for each',
     },
     {
-      icon: 'calendar',
-      tone: 'internship',
-      title: 'In your calendar',
-      detail: 'Export every deadline at once',
+      icon: 'offline',
+      tone: 'course',
+      title: 'No signal needed',
+      detail: 'Read, save and tick things off anywhere',
     },
   ],
 };
 
-const rowType = (row) => (row.closedCount ? 'group' : 'item');
-
-function FavoritesList({ onBrowse }) {
-  const groups = useFavoriteGroups();
-  const { open, closed, loaded, failed } = groups;
-  const [showClosed, setShowClosed] = useState(false);
-
-  const rows = useMemo(() => {
-    if (closed.length === 0) return open;
-    const group = { id: 'closed', closedCount: closed.length, expanded: showClosed };
-    return [...open, group, ...(showClosed ? closed : [])];
-  }, [open, closed, showClosed]);
-
-  const renderRow = useCallback((row) => {
-    if (rowType(row) === 'item') return <FavoriteRow item={row} />;
-    return (
-      <InfoRow
-        icon="lock-closed"
-        tone="neutral"
-        title={`Closed (${row.closedCount})`}
-        endIcon={row.expanded ? 'chevron-up' : 'chevron-down'}
-        aria-expanded={row.expanded}
-        onPress={() => setShowClosed(!row.expanded)}
-      />
-    );
-  }, []);
+function MemberFavorites({ navigation }) {
+  const list = useSteadyFavorites();
+  const { favorites } = list;
+  const today = useToday();
+  const [exporting, setExporting] = useState(false);
+  const week = useMemo(() => describeWeek(favorites, today), [favorites, today]);
+  const browse = useCallback(() => navigation.navigate('Feed'), [navigation]);
+  useOnFocus(syncAccount);
 
   return (
-    <ListView
-      list={{ rows, loaded, failed, refresh: syncFavorites }}
-      header={rows.length > 0 && <FavoritesSummary groups={groups} />}
-      renderRow={renderRow}
-      getRowType={rowType}
-      empty={{
-        icon: 'heart-outline',
-        title: 'Tap the heart to save opportunities.',
-        message: 'They wait here, sorted by deadline, even without a connection.',
-        action: { label: 'Browse the feed', onPress: onBrowse },
-      }}
-    />
+    <Screen wide>
+      <ScreenTitle title="Favorites" subtitle={favorites.length > 0 && week}>
+        {favorites.length > 0 && (
+          <IconButton
+            icon="export"
+            color="secondary"
+            label="Export"
+            onPress={() => setExporting(true)}
+          />
+        )}
+        <RefreshButton onRefresh={syncAccount} />
+      </ScreenTitle>
+      <Agenda {...list} onBrowse={browse} />
+      {exporting && <ExportDialog favorites={favorites} onClose={() => setExporting(false)} />}
+    </Screen>
   );
 }
 
 export function FavoritesScreen({ navigation }) {
   const member = useMember();
-  useOnFocus(syncFavorites);
+  // With the key, one member's search never shows to the next.
+  if (member) return <MemberFavorites key={member.id} navigation={navigation} />;
   return (
     <Screen>
-      <ScreenTitle title="Favorites" subtitle="Your shortlist and its deadlines">
-        {member && <RefreshButton onRefresh={syncFavorites} />}
-      </ScreenTitle>
-      {member ? (
-        <FavoritesList onBrowse={() => navigation.navigate('Feed')} />
-      ) : (
-        <GuestInvite {...INVITATION} />
-      )}
+      <ScreenTitle title="Favorites" />
+      <GuestInvite {...INVITATION} />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
-import { insertItem } from '../support/backend.js';
+import { insertItem, insertItems } from '../support/backend.js';
 import { readEvents } from '../support/calendar.js';
 import { expect, test } from '../support/flowTest.js';
-import { inDays, remove } from '../support/records.js';
+import { remove } from '../support/records.js';
 
 test('a deep link opens Detail on a cold start, as plain text, with a way back', async ({
   app,
@@ -11,10 +11,11 @@ test('a deep link opens Detail on a cold start, as plain text, with a way back',
     title: 'Math Camp',
     organizer: 'Lemma Society',
     description,
-    deadline: inDays(30),
+    deadline: '2090-06-08',
   });
   await app.open(`/opportunity/${item.id}`);
-  for (const text of ['Lemma Society', 'Closes in 30 days', description]) await app.sees(text);
+  for (const text of ['Lemma Society', '8 Jun 2090', description]) await app.sees(text);
+  await expect(app.text(/closes in/i)).toBeHidden();
   await app.press('Back');
   await app.lists(['Math Camp']);
 });
@@ -54,18 +55,71 @@ test('Share gives the text and the calendar file', async ({ app, page, context }
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   const item = await insertItem({
     title: 'Math Camp',
-    deadline: '2030-02-01',
-    startDate: '2030-03-09',
+    deadline: '2090-02-01',
+    startDate: '2090-03-09',
   });
   await app.open(`/opportunity/${item.id}`);
   await app.press('Share');
   await app.text('Copy as text').click();
   await app.sees('Copied');
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
-    `Math Camp\nDeadline: 1 Feb 2030\n${item.links[0].url}`,
+    `Math Camp\nDeadline: 1 Feb 2090\n${item.links[0].url}`,
   );
 
   await app.press('Share');
   const events = readEvents(await app.download(app.text('Calendar file')));
   expect(events.map(({ summary }) => summary)).toEqual(['Deadline: Math Camp', 'Math Camp']);
+});
+
+test('a failed load leaves the copy that the device has, with Retry', async ({ app }) => {
+  const item = await insertItem();
+  await app.open();
+  await app.sees(item.title);
+  const mend = await app.breakCalls('get_opportunity');
+  await app.openCard(item.title);
+  await app.sees(item.description);
+  await app.sees('This may be out of date');
+  await mend();
+  await Promise.all([app.page.waitForResponse(/get_opportunity/), app.press('Retry')]);
+  await expect(app.text('This may be out of date')).toBeHidden();
+});
+
+test('the main link and the calendar are in sight, and addresses can be tapped', async ({
+  app,
+  page,
+}) => {
+  await page.addInitScript(() => {
+    window.opened = [];
+    window.open = (url) => window.opened.push(url);
+  });
+  const item = await insertItem({
+    description: `${'A long story.\n'.repeat(60)}Form: https://example.org/form.`,
+  });
+  await app.open(`/opportunity/${item.id}`);
+  await expect(app.button('Add to calendar')).toBeInViewport();
+  expect(readEvents(await app.download(app.button('Add to calendar')))).toMatchObject([
+    { start: item.deadline, alarm: expect.stringMatching(/T09:00$/) },
+  ]);
+
+  const address = page.getByRole('link', { name: 'https://example.org/form', exact: true });
+  await address.click();
+  await address.press('Enter');
+  await expect(app.button('Apply')).toBeInViewport();
+  await app.press('Apply');
+  expect(await page.evaluate(() => window.opened)).toEqual([
+    'https://example.org/form',
+    'https://example.org/form',
+    item.links[0].url,
+  ]);
+});
+
+test('the organizer leads to their other open items', async ({ app }) => {
+  const [item] = await insertItems([
+    { title: 'Design Intern', organizer: 'Kestrel Maps', deadline: '2090-01-01' },
+    { title: 'Data Intern', organizer: 'Kestrel Maps', deadline: '2090-01-02' },
+    { title: 'Math Camp', organizer: 'Lemma Society' },
+  ]);
+  await app.open(`/opportunity/${item.id}`);
+  await app.press('More from Kestrel Maps');
+  await app.lists(['Design Intern', 'Data Intern']);
 });

@@ -1,98 +1,168 @@
-import { createMember, insertItem, insertItems } from '../support/backend.js';
+import Papa from 'papaparse';
+import { memberWithFavorites } from '../support/applications.js';
+import { createMember } from '../support/backend.js';
 import { readEvents } from '../support/calendar.js';
 import { expect, test } from '../support/flowTest.js';
-import { addFavorites, archive, favoriteIds, inDays } from '../support/records.js';
+import { archive, favoriteIds, inDays } from '../support/records.js';
 
-async function openWith(app, items) {
-  const member = await createMember();
-  await addFavorites(member, items);
-  await app.signIn(member, 'Favorites');
-  return member;
+async function openWith(app, list) {
+  const saved = await memberWithFavorites(list);
+  await app.signIn(saved.member, 'Favorites');
+  return saved;
 }
 
-test('favorites sort by deadline, and closed ones fold away, most recent first', async ({
+const grants = (count) =>
+  Array.from({ length: count }, (_, index) => ({
+    title: `Grant ${index + 1}`,
+    deadline: inDays(index),
+  }));
+
+const TERM = [
+  { title: 'Undated', category: 'event', deadline: null, startDate: inDays(5) },
+  { title: 'Later', category: 'grant', deadline: inDays(30), note: '=Ask Ms Ivanova, "soon"' },
+  {
+    title: 'Tonight',
+    category: 'grant',
+    deadline: inDays(0),
+    stage: 'applying',
+    steps: [{ text: 'Essay', done: true }, { text: 'Send' }],
+  },
+  { title: 'Long closed', deadline: inDays(-200) },
+  {
+    title: 'Sent',
+    category: 'grant',
+    deadline: inDays(-1),
+    startDate: inDays(50),
+    stage: 'applied',
+  },
+];
+
+test('the agenda runs by deadline, folds closed ones away, and is filtered by stage @slow', async ({
   app,
 }) => {
+  await openWith(app, TERM);
+  await app.lists(['Tonight', 'Later', 'Undated']);
+  await app.sees('1 closes this week');
+  for (const heading of ['Today', 'No deadline']) await expect(app.heading(heading)).toBeVisible();
+  await expect(app.card('Tonight')).toContainText(/Applying.*closes today.*1 of 2 steps/);
+  await expect(app.card('Undated').getByRole('img', { name: /^Start / })).toBeVisible();
+
+  await app.press('Applied');
+  await app.lists(['Sent']);
+  await expect(app.heading('Awaiting an answer')).toBeVisible();
+  await app.press('To do');
+  await app.sees('Closed (1)');
+  await app.press('All');
+  await app.press('Closed (2)');
+  await app.lists(['Tonight', 'Later', 'Undated', 'Sent', 'Long closed']);
+  await expect(app.card('Sent')).toContainText('Starts');
+});
+
+test('the list is exported offline, as a calendar and as a spreadsheet', async ({ app }) => {
+  await openWith(app, [...TERM, { title: 'Sent early', stage: 'applied' }]);
+  await app.sees('Tonight');
+  await app.goOffline();
+  await app.press('Export');
+  const events = readEvents(await app.download(app.text('Add deadlines to calendar')));
+  expect(events.map(({ start }) => start)).toEqual([inDays(0), inDays(30)]);
+
+  await app.press('Export');
+  const { data } = Papa.parse(await app.download(app.text('Export as CSV')), { header: true });
+  const rowOf = (title) => data.find(({ Title }) => Title === title);
+  expect(rowOf('Later').Note).toBe('\'=Ask Ms Ivanova, "soon"');
+  expect(rowOf('Tonight')).toMatchObject({ Stage: 'Applying', Steps: '[x] Essay\n[ ] Send' });
+  expect(rowOf('Long closed').Link).toMatch(/^https:/);
+});
+
+test('a swipe removes one item, and Undo brings it back @slow', async ({ app }) => {
+  const { member } = await openWith(app, grants(2));
+  await app.lists(['Grant 1', 'Grant 2']);
+  await app.swipeAway('Grant 1');
+  await app.lists(['Grant 2']);
+  await app.press('Undo');
+  await app.lists(['Grant 1', 'Grant 2']);
+  for (const title of ['Grant 1', 'Grant 2'])
+    await expect(app.card(title)).toBeInViewport({ ratio: 0.9 });
+  expect(await favoriteIds(member)).toHaveLength(2);
+
+  await app.swipeAway('Grant 2');
+  await expect.poll(() => favoriteIds(member), { timeout: 20_000 }).toHaveLength(1);
+});
+
+test('a double tap on a heart removes one item, and the toast names it @slow', async ({ app }) => {
   await openWith(
     app,
-    await insertItems([
-      { title: 'Undated', deadline: null, startDate: inDays(-2) },
-      { title: 'Later', deadline: inDays(30) },
-      { title: 'Sooner', deadline: inDays(2) },
-      { title: 'Long closed', deadline: inDays(-200) },
-      { title: 'Due yesterday', deadline: inDays(-1), startDate: inDays(50) },
-    ]),
+    grants(4).map((item) => ({ ...item, deadline: inDays(0) })),
   );
-  await app.page.setViewportSize({ width: 390, height: 1500 });
-  await app.lists(['Sooner', 'Later', 'Undated']);
-  await expect(app.page.getByRole('button', { name: 'Next deadline Sooner' })).toBeVisible();
-  for (const tile of ['Saved: 5', 'Closing this week: 1', 'Closed: 2'])
-    await expect(app.field(tile)).toBeVisible();
-
-  await app.press('Closed (2)');
-  await app.lists(['Sooner', 'Later', 'Undated', 'Due yesterday', 'Long closed']);
-  await expect(app.card('Due yesterday')).toContainText('Starts');
-
-  const events = readEvents(await app.download(app.button('Add deadlines to calendar')));
-  expect(events.map(({ start }) => start)).toEqual([inDays(2), inDays(30)]);
-});
-
-test('a swipe removes one item, and Undo brings it back', async ({ app }) => {
-  const items = await insertItems([{ title: 'First', deadline: inDays(1) }, { title: 'Second' }]);
-  const member = await openWith(app, items);
-  await app.lists(['First', 'Second']);
-  await app.swipeAway('First');
-  await app.lists(['Second']);
-  await expect.poll(() => favoriteIds(member)).toHaveLength(1);
+  await expect(app.titles()).toHaveCount(4);
+  const [first, ...rest] = await app.titles().allTextContents();
+  await app.savedHeart(first).dblclick({ delay: 60 });
+  await app.sees(`Removed from favorites: ${first}`);
+  await app.lists(rest);
   await app.press('Undo');
-  await app.lists(['First', 'Second']);
-  for (const { title } of items) await expect(app.card(title)).toBeInViewport({ ratio: 0.9 });
-  await expect.poll(() => favoriteIds(member)).toHaveLength(2);
+  await app.lists([first, ...rest]);
 });
 
-test('an archived favorite is marked, and Undo works for it too', async ({ app, page }) => {
-  const item = await insertItem();
-  const member = await openWith(app, [item]);
-  await archive(item);
+test('Undo brings back an item that was archived since the list loaded', async ({ app }) => {
+  const { member, items } = await openWith(app, [{ title: 'Math Camp' }]);
+  await app.lists(['Math Camp']);
+  await archive(items[0]);
+  await app.savedHeart('Math Camp').click();
+  await app.sees('Tap the heart to save opportunities.');
+  await app.press('Undo');
   await app.press('Refresh');
-  await expect(app.card(item.title)).toContainText('Archived');
-  await app.openCard(item.title);
+  await expect(app.card('Math Camp')).toContainText('Archived');
+  expect(await favoriteIds(member)).toEqual([items[0].id]);
+  await app.openCard('Math Camp');
   await app.sees('This opportunity is archived');
-  await app.press('Back');
-
-  await app.savedHeart(item.title).click();
-  await Promise.all([page.waitForResponse(/apply_favorite/), app.press('Undo')]);
-  await app.lists([item.title]);
-  expect(await favoriteIds(member)).toEqual([item.id]);
-
-  await app.savedHeart(item.title).click();
-  await expect.poll(() => favoriteIds(member)).toEqual([]);
 });
 
 test('one state drives the heart on Feed, Detail and Favorites', async ({ app }) => {
-  const item = await insertItem();
-  await openWith(app, [item]);
-  await app.openCard(item.title);
-  await app.savedHeart(item.title).click();
+  await openWith(app, [{ title: 'Math Camp' }]);
+  await app.openCard('Math Camp');
+  await app.savedHeart('Math Camp').click();
   await app.press('Back');
   await app.sees('Tap the heart to save opportunities.');
   await app.press('Browse the feed');
-  await expect(app.saveHeart(item.title)).toBeVisible();
+  await expect(app.saveHeart('Math Camp')).toBeVisible();
+});
+
+test('no favorites is not a failure offline', async ({ app }) => {
+  await app.signIn(await createMember(), 'Favorites');
+  await app.sees('Tap the heart to save opportunities.');
+  await app.breakCalls();
+  await app.reload();
+  await app.sees('Offline');
+  await app.sees('Tap the heart to save opportunities.');
+});
+
+test('a long list is searched, and opening Closed brings its rows into view', async ({ app }) => {
+  await openWith(app, [
+    ...grants(12),
+    { title: 'Winter School', organizer: 'Kestrel Maps', deadline: inDays(-1) },
+  ]);
+  await app.search('grant 11');
+  await app.lists(['Grant 11']);
+  await app.search('kestrel');
+  await app.lists(['Winter School']);
+  await app.search('zebra');
+  await app.sees('Nothing matches');
+  await app.press('Show all favorites');
+
+  await app.scrollTo(app.text('Closed (1)'));
+  await app.press('Closed (1)');
+  await expect(app.card('Winter School')).toBeInViewport({ ratio: 0.9 });
 });
 
 test('2,000 favorites all load and scroll, and are there without the server', async ({
   app,
   page,
 }) => {
-  const list = Array.from({ length: 2000 }, (_, index) => ({
-    title: `Grant ${index + 1}`,
-    deadline: inDays(index),
-  }));
-  await openWith(app, await insertItems(list));
-  await expect(app.field('Saved: 2000')).toBeVisible();
+  await openWith(app, grants(2000));
+  await expect(page.getByPlaceholder('Search 2000 favorites')).toBeVisible();
   await app.hangCalls();
   await app.reload();
-  await expect(app.field('Saved: 2000')).toBeVisible();
+  await expect(page.getByPlaceholder('Search 2000 favorites')).toBeVisible();
   await app.scrollTo(app.text('Grant 2000'), () => page.mouse.wheel(0, 50_000));
   expect(await app.titles().count()).toBeLessThan(40);
 });

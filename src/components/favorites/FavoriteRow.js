@@ -1,76 +1,50 @@
-import { useLayoutEffect, useRef } from 'react';
-import { Animated, Platform } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/Swipeable';
-import { radius, space } from '../../config/theme';
-import { removeWithUndo } from '../../state/favorites/favorites';
-import { FeedCard } from '../feed/FeedCard';
-import { Icon } from '../ui/content/Icon';
-import { Text } from '../ui/content/Text';
-import { themedStyles } from '../ui/theming';
+import { memo, useCallback, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useOpenItem } from '../../hooks/useOpenItem';
+import { useIsSaved } from '../../state/favorites/favorites';
+import { removeWithUndo, toggleFavorite } from '../../state/favorites/hearts';
+import { HeartButton } from '../item/HeartButton';
+import { AgendaCard } from './AgendaCard';
+import { SwipeToRemove } from './SwipeToRemove';
 
-/** A saved item's card, removed by a swipe to the left or by its heart. */
-export function FavoriteRow({ item }) {
+/** A row of the agenda, removed by a swipe or by its heart. Once removed, it takes no more taps. */
+export const FavoriteRow = memo(function FavoriteRow({ favorite, day, search, onHeart }) {
+  const { item } = favorite;
   const openItem = useOpenItem();
-  const styles = useStyles();
-  const swipeable = useRef(null);
+  const isSaved = useIsSaved(item.id);
   // Letting go of a mouse after a swipe also counts as a click.
   const swiping = useRef(false);
+  const noteSwiping = useCallback((isSwiping) => {
+    swiping.current = isSwiping;
+  }, []);
 
-  // The list recycles this view for other items.
-  useLayoutEffect(() => {
-    swiping.current = false;
-    swipeable.current?.reset();
-  }, [item.id]);
-
-  const renderBackdrop = (progress) => (
-    <Animated.View
-      aria-hidden
-      style={[
-        styles.backdrop,
-        {
-          opacity: progress.interpolate({
-            inputRange: [0, 0.05],
-            outputRange: [0, 1],
-            extrapolate: 'clamp',
-          }),
-        },
-      ]}
-    >
-      <Icon name="heart-dislike" size={24} color="onSolid" />
-      <Text variant="detailStrong" color="onSolid">
-        Remove
-      </Text>
-    </Animated.View>
-  );
+  function handleHeart() {
+    if (!isSaved || swiping.current) return;
+    onHeart();
+    toggleFavorite(item, { undoable: true });
+  }
 
   return (
-    <Swipeable
-      ref={swipeable}
-      rightThreshold={96}
-      overshootRight={false}
-      useNativeAnimations={Platform.OS !== 'web'}
-      renderRightActions={renderBackdrop}
-      onSwipeableOpenStartDrag={() => (swiping.current = true)}
-      onSwipeableClose={() => (swiping.current = false)}
-      onSwipeableOpen={() => removeWithUndo(item)}
-      containerStyle={styles.container}
+    <SwipeToRemove
+      subject={isSaved && item.id}
+      onSwiping={noteSwiping}
+      onRemove={() => removeWithUndo(item)}
     >
-      <FeedCard item={item} onOpen={(id) => swiping.current || openItem(id)} undoable />
-    </Swipeable>
+      <View testID="card" style={[styles.row, !isSaved && styles.removed]}>
+        <AgendaCard
+          favorite={favorite}
+          day={day}
+          search={search}
+          onPress={() => isSaved && !swiping.current && openItem(item.id)}
+        />
+        <HeartButton item={item} onPress={handleHeart} style={styles.heart} />
+      </View>
+    </SwipeToRemove>
   );
-}
+});
 
-const useStyles = themedStyles((colors) => ({
-  container: { overflow: 'visible' },
-  backdrop: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: 8,
-    paddingRight: space.gutter,
-    borderRadius: radius.card,
-    backgroundColor: colors.dangerSolid,
-  },
-}));
+const styles = StyleSheet.create({
+  row: { flexGrow: 1 },
+  removed: { opacity: 0.45 },
+  heart: { position: 'absolute', top: 0, right: 2 },
+});

@@ -2,10 +2,10 @@ import { useEffect, useRef } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { countCharacters } from '../../domain/text';
-import { Icon } from '../ui/content/Icon';
 import { Fill, Row } from '../ui/content/Row';
 import { useReveal } from '../ui/layout/ScrollBody';
 import { Text } from '../ui/content/Text';
+import { FieldError } from './FieldError';
 
 /**
  * One value of the surrounding form, with its label, counter and error.
@@ -50,16 +50,7 @@ export function Field({ name, label, optional, limit, inputRef, children }) {
         )}
       </Row>
       {children({ value, onChange, onBlur, invalid: Boolean(error) })}
-      {error && (
-        <Row gap={6} role="alert" aria-live="polite">
-          <Icon name="alert" size={16} color="danger" />
-          <Fill>
-            <Text variant="detail" color="danger">
-              {error.message}
-            </Text>
-          </Fill>
-        </Row>
-      )}
+      <FieldError message={error?.message} />
     </View>
   );
 }

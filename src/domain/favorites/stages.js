@@ -21,3 +21,5 @@ export const stageLabel = (stage, category) =>
 
 /** From Applied on, the deadline no longer matters. */
 export const hasApplied = (stage) => STAGES.indexOf(stage) >= STAGES.indexOf('applied');
+
+export const isToDo = (stage) => STAGES.includes(stage) && !hasApplied(stage);

@@ -1,41 +1,44 @@
-import ical from 'ical-generator';
-import { shiftDay } from '../dates.js';
+import { setHours } from 'date-fns/setHours';
+import { localMidnight, shiftDay, toDay } from '../dates.js';
 
-const ALARM_SECONDS_BEFORE = 3 * 24 * 60 * 60;
+const ALARM_HOUR = 9;
+const ALARM_DAYS_BEFORE = [3, 1, 0];
 
-// The library writes all-day dates in UTC.
-const utcMidnight = (day) => new Date(`${day}T00:00:00Z`);
+/** Minutes from the deadline's midnight to the earliest alarm that is still ahead, or null. */
+function alarmOffset(deadline, now) {
+  const days = ALARM_DAYS_BEFORE.find(
+    (before) => setHours(localMidnight(shiftDay(deadline, -before)), ALARM_HOUR) > now,
+  );
+  return days === undefined ? null : (ALARM_HOUR - 24 * days) * 60;
+}
 
-function allDayEvent(item, part, firstDay, lastDay) {
-  const links = item.links.map(({ label, url }) => `${label}: ${url}`).join('\n');
+function allDayEntry(item, kind, firstDay, lastDay) {
+  const links = item.links?.map(({ label, url }) => `${label}: ${url}`).join('\n');
   return {
-    // A stable id makes a second import update the entry instead of doubling it.
-    id: `foothold-${item.id}-${part}`,
-    allDay: true,
-    start: utcMidnight(firstDay),
-    end: utcMidnight(shiftDay(lastDay, 1)),
-    summary: item.title,
-    description: [item.organizer, item.description, links].filter(Boolean).join('\n\n'),
+    item,
+    kind,
+    firstDay,
+    lastDay,
+    title: item.title,
+    notes: [item.organizer, item.description, links].filter(Boolean).join('\n\n'),
+    alarmMinutes: null,
   };
 }
 
-const deadlineEvent = (item) => ({
-  ...allDayEvent(item, 'deadline', item.deadline, item.deadline),
-  summary: `Deadline: ${item.title}`,
-  alarms: [{ type: 'display', trigger: ALARM_SECONDS_BEFORE }],
+export const deadlineEntry = (item, now) => ({
+  ...allDayEntry(item, 'deadline', item.deadline, item.deadline),
+  title: `Deadline: ${item.title}`,
+  alarmMinutes: alarmOffset(item.deadline, now),
 });
 
-const toFile = (events) =>
-  ical({ prodId: { company: 'Foothold', product: 'Foothold' }, events }).toString();
-
-export function itemCalendar(item) {
+/** What an item puts in a calendar: its deadline and its dates, unless they have passed. */
+export function calendarEntries(item, now) {
   const firstDay = item.startDate ?? item.endDate;
-  return toFile(
-    [
-      item.deadline && deadlineEvent(item),
-      firstDay && allDayEvent(item, 'dates', firstDay, item.endDate ?? firstDay),
-    ].filter(Boolean),
-  );
+  return [
+    item.deadline && deadlineEntry(item, now),
+    firstDay && allDayEntry(item, 'dates', firstDay, item.endDate ?? firstDay),
+  ].filter((entry) => entry && entry.lastDay >= toDay(now));
 }
 
-export const deadlinesCalendar = (items) => toFile(items.map(deadlineEvent));
+export const hasDayAhead = ({ deadline, startDate, endDate }, today) =>
+  [deadline, startDate, endDate].some((day) => day && day >= today);

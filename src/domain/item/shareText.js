@@ -1,6 +1,12 @@
 import { formatFullDay } from '../dates.js';
 
-export const shareText = ({ title, deadline, links }) =>
-  [title, deadline && `Deadline: ${formatFullDay(deadline)}`, links[0]?.url]
+/** With `webUrl`, the link is the item's own page, which opens for someone without the app. */
+export const shareText = ({ id, title, deadline, rolling, links }, webUrl) =>
+  [
+    title,
+    deadline && `Deadline: ${formatFullDay(deadline)}`,
+    rolling && 'Rolling deadline',
+    webUrl ? `${webUrl}/opportunity/${id}` : links?.[0]?.url,
+  ]
     .filter(Boolean)
     .join('\n');

@@ -1,10 +1,9 @@
-import { getRandomValues, randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
 export const ShareService = {
-  textAction: { label: 'Share as text', icon: 'chatbubble-outline' },
+  textAction: { label: 'Share as text', icon: 'message' },
 
   shareText: (message) => Share.share({ message }),
 
@@ -14,11 +13,5 @@ export const ShareService = {
     file.create({ overwrite: true });
     file.write(content);
     await shareAsync(file.uri, { mimeType });
-  },
-
-  async shareCalendar(name, buildContent) {
-    // The calendar library needs a global crypto, which Hermes lacks.
-    globalThis.crypto ??= { getRandomValues, randomUUID };
-    await ShareService.shareFile(`${name}.ics`, 'text/calendar', buildContent());
   },
 };

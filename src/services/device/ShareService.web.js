@@ -1,5 +1,5 @@
 export const ShareService = {
-  textAction: { label: 'Copy as text', icon: 'copy-outline', confirmation: 'Copied' },
+  textAction: { label: 'Copy as text', icon: 'copy', confirmation: 'Copied' },
 
   shareText: async (message) => navigator.clipboard.writeText(message),
 
@@ -8,7 +8,4 @@ export const ShareService = {
     Object.assign(document.createElement('a'), { href, download: name }).click();
     URL.revokeObjectURL(href);
   },
-
-  shareCalendar: async (name, buildContent) =>
-    ShareService.shareFile(`${name}.ics`, 'text/calendar', buildContent()),
 };

@@ -11,5 +11,16 @@ export const shareAsText = (text) =>
     () => showToast('Couldn’t share'),
   );
 
-export const openLink = (url) =>
-  AppService.openLink(url).catch(() => showToast("Couldn't open link"));
+/** Gives whether the link opened. */
+export async function openLink(url) {
+  try {
+    await AppService.openLink(url);
+    return true;
+  } catch {
+    showToast("Couldn't open link");
+    return false;
+  }
+}
+
+export const shareFile = (name, mimeType, content) =>
+  ShareService.shareFile(name, mimeType, content).catch(() => showToast('Couldn’t share the file'));

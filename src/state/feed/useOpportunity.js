@@ -1,20 +1,29 @@
 import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { OpportunityService } from '../../services/supabase/OpportunityService';
-import { findFavorite, refreshFavorites } from '../favorites/favorites';
-import { cacheItem, useFeedCache } from './feedCache';
-import { findNoticeItem } from '../notices/notices';
-import { reload } from '../app/queryClient';
 import { useMember } from '../account/session';
+import { announceItems, onItemChanges } from '../app/itemChanges';
+import { readFavorite, useFavorite } from '../favorites/favorites';
+import { findNoticeItem } from '../notices/notices';
+import { useFeedCache } from './feedCache';
+
+const opportunityKey = (memberId, id) => ['opportunity', memberId, id];
 
 const findInFeed = (id) => useFeedCache.getState().items.find((item) => item.id === id);
 
+const isWhole = (copy) => copy.description !== undefined;
+
+/** The newest of the copies, and of equally new ones, one that has its description. */
+const bestOf = (...copies) =>
+  copies
+    .filter(Boolean)
+    .sort(
+      (a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt) || isWhole(b) - isWhole(a),
+    )[0];
+
 async function loadItem(memberId, id) {
   const item = await OpportunityService.load(memberId, id);
-  const isOutdated = (copy) => copy && copy.updatedAt !== item?.updatedAt;
-  if (isOutdated(findInFeed(id))) reload('feed');
-  if (isOutdated(findFavorite(id))) refreshFavorites();
-  cacheItem(id, item);
+  announceItems([{ id, item }]);
   return item;
 }
 
@@ -22,17 +31,30 @@ async function loadItem(memberId, id) {
 export function useOpportunity(id) {
   const memberId = useMember()?.id;
   const known = useMemo(
-    () => findInFeed(id) ?? findFavorite(id) ?? findNoticeItem(memberId, id),
+    () => bestOf(findInFeed(id), readFavorite(id)?.item, findNoticeItem(memberId, id)),
     [id, memberId],
   );
-  const query = useQuery({
-    queryKey: ['opportunity', memberId, id],
+  // A favorite's description may come from the disk a moment later.
+  const saved = useFavorite(id)?.item;
+  const { data, error, isFetching, refetch } = useQuery({
+    queryKey: opportunityKey(memberId, id),
     queryFn: () => loadItem(memberId, id),
     gcTime: 0,
   });
+
+  const updatedAt = data?.updatedAt;
+  useEffect(
+    () =>
+      onItemChanges((changes) => {
+        const change = changes.find((one) => one.id === id);
+        if (change && change.item?.updatedAt !== updatedAt) refetch({ cancelRefetch: false });
+      }),
+    [id, updatedAt, refetch],
+  );
+
   return {
-    item: query.data === undefined ? known : query.data,
-    failed: query.isError && !query.isFetching,
-    retry: () => query.refetch(),
+    item: data === undefined ? bestOf(known, saved) : data,
+    error: isFetching ? null : error,
+    retry: refetch,
   };
 }

@@ -6,7 +6,7 @@ import { Skeleton } from '../../ui/feedback/Skeleton';
 import { LoadFailure, StateMessage } from '../../ui/feedback/StateMessage';
 
 /** The page of an item that is gone, failed to load, or is still loading. */
-export function MissingItem({ gone, failed, onRetry }) {
+export function MissingItem({ gone, error, onRetry }) {
   const navigation = useNavigation();
   return (
     <Screen>
@@ -14,14 +14,18 @@ export function MissingItem({ gone, failed, onRetry }) {
       <ScrollBody>
         {gone && (
           <StateMessage
-            icon="eye-off-outline"
+            icon="hide"
             tone="neutral"
             title="This opportunity is no longer available"
             message="It was withdrawn, or the link is wrong."
-            action={{ label: 'See other opportunities', onPress: () => navigation.popToTop() }}
+            action={{
+              label: 'See other opportunities',
+              onPress: () => navigation.popTo('Tabs', { screen: 'Feed' }),
+            }}
           />
         )}
-        {!gone && (failed ? <LoadFailure onRetry={onRetry} /> : <Skeleton cards={3} />)}
+        {!gone &&
+          (error ? <LoadFailure error={error} onRetry={onRetry} /> : <Skeleton cards={3} />)}
       </ScrollBody>
     </Screen>
   );

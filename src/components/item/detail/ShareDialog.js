@@ -1,32 +1,28 @@
+import { settings } from '../../../config/settings';
+import { calendarEntries, hasDayAhead } from '../../../domain/item/calendar';
 import { shareText } from '../../../domain/item/shareText';
-import { exportItem } from '../../../state/favorites/calendarExport';
+import { useToday } from '../../../state/app/device';
 import { shareAsText, textAction } from '../../../state/app/sharing';
-import { Dialog } from '../../ui/overlays/Dialog';
-import { InfoRow } from '../../ui/content/InfoRow';
+import { shareCalendarFile } from '../../../state/favorites/calendarExport';
+import { HandOverDialog } from './HandOverDialog';
 
-// It closes only afterwards: iOS drops a share sheet that opens while a dialog is closing.
 export function ShareDialog({ item, onClose }) {
-  const hasDates = Boolean(item.deadline ?? item.startDate ?? item.endDate);
-  return (
-    <Dialog title="Share" onClose={onClose}>
-      <InfoRow
-        icon={textAction.icon}
-        title={textAction.label}
-        detail="The title, deadline and link"
-        onPress={() => shareAsText(shareText(item)).then(onClose)}
-      />
-      {hasDates && (
-        <InfoRow
-          icon="calendar-outline"
-          title="Calendar file"
-          detail={
-            item.deadline
-              ? 'With an alarm 3 days before the deadline'
-              : 'The dates, for any calendar app'
-          }
-          onPress={() => exportItem(item).then(onClose)}
-        />
-      )}
-    </Dialog>
-  );
+  const today = useToday();
+  const choices = [
+    {
+      icon: textAction.icon,
+      title: textAction.label,
+      detail: settings.webUrl
+        ? 'With a link that opens without the app'
+        : 'The title, deadline and link',
+      run: () => shareAsText(shareText(item, settings.webUrl)),
+    },
+    hasDayAhead(item, today) && {
+      icon: 'addToCalendar',
+      title: 'Calendar file',
+      detail: 'The dates, as an .ics file',
+      run: () => shareCalendarFile('opportunity', calendarEntries(item, new Date())),
+    },
+  ];
+  return <HandOverDialog title="Share" choices={choices} onClose={onClose} />;
 }
