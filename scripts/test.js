@@ -12,6 +12,11 @@ const jest = (projects, env, ...args) =>
 
 const withSupabase = (instance) => ({ FOOTHOLD_TEST_SUPABASE: JSON.stringify(instance) });
 
+async function backend(env, ...args) {
+  const instance = await startSupabase('test');
+  await jest(['backend'], { ...withSupabase(instance), ...env }, ...args, '--runInBand');
+}
+
 async function playwright(...projects) {
   const instance = await startSupabase('test');
   const fakePush = { EXPO_PUBLIC_FAKE_PUSH_URL: `http://127.0.0.1:${instance.pushPort}` };
@@ -34,7 +39,7 @@ async function playwright(...projects) {
 const STAGES = {
   lint: () => run('npm', ['run', 'lint']),
   unit: () => jest(['unit']),
-  backend: async () => jest(['backend'], withSupabase(await startSupabase('test')), '--runInBand'),
+  backend,
   async phone() {
     const instance = await startSupabase('test');
     const env = {
@@ -46,7 +51,7 @@ const STAGES = {
   },
   flows: () => playwright('flows', 'slow', 'tours'),
   screenshots: () => playwright('screenshots-*'),
-  queue: () => jest(['unit'], { QUEUE_SCHEDULES: '10000' }, 'favoriteQueueModel'),
+  queue: () => backend({ QUEUE_SCHEDULES: '2000' }, 'outboxModel'),
   bundles: () => jest(['bundles']),
   toolchain: () => jest(['toolchain']),
 };

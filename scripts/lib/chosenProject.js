@@ -1,10 +1,17 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
+import { parseEnv } from 'node:util';
 import { startSupabase } from './localSupabase.js';
 
-/** The app's settings, read as Expo reads them and checked as the app checks them. */
+// As in Expo's release builds: the environment wins, then the first file that sets a name.
+const ENV_FILES = ['.env.production.local', '.env.local', '.env.production', '.env'];
+
+/** The app's settings, cleaned and checked as the app does it. */
 export async function loadSettings() {
-  // The environment wins, then the first file that sets a name.
-  for (const file of ['.env.local', '.env'].filter(existsSync)) process.loadEnvFile(file);
+  for (const file of ENV_FILES.filter(existsSync)) {
+    // TextDecoder drops the byte order mark that some Windows editors write.
+    const values = parseEnv(new TextDecoder().decode(readFileSync(file)));
+    Object.assign(process.env, { ...values, ...process.env });
+  }
   return import('../../src/config/settings.js');
 }
 

@@ -1,9 +1,18 @@
 import { createClient } from '@supabase/supabase-js';
+import withRetries from 'fetch-retry';
 import WebSocket from 'ws';
+
+// After seconds of unbroken work, Node has not yet noticed that the server closed an idle connection.
+const STALE_CONNECTION = ['UND_ERR_SOCKET', 'ECONNRESET', 'EPIPE'];
+const reconnectingFetch = withRetries(fetch, {
+  retryOn: (attempt, error) => attempt === 0 && STALE_CONNECTION.includes(error?.cause?.code),
+  retryDelay: 50,
+});
 
 const connect = (url, key) =>
   createClient(url, key, {
     auth: { persistSession: false, autoRefreshToken: false },
+    global: { fetch: reconnectingFetch },
     // The SDK wants a WebSocket even without Realtime, and Node 20 has none.
     realtime: { transport: WebSocket },
   });

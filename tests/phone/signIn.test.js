@@ -33,11 +33,7 @@ beforeAll(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
 
-afterEach(async () => {
-  screen.unmount();
-  useSession.setState({ prompt: null });
-  await signOut();
-});
+afterEach(() => signOut());
 
 test('a phone that closed the app for its mail app returns to the code, then saves the item', async () => {
   const [member, item] = await Promise.all([createMember(), insertItem()]);
