@@ -1,4 +1,8 @@
-import { dataApiError, functionError } from '../../src/services/supabase/connection/failedReplies';
+import {
+  dataApiError,
+  functionError,
+  guestCallError,
+} from '../../src/services/supabase/connection/failedReplies';
 import { signInError } from '../../src/services/supabase/signInErrors';
 
 test.each([
@@ -37,6 +41,12 @@ test.each([
   [422, { error: 'Add a link.' }, 'invalid'],
 ])('a function’s %s with %j is “%s”', (status, reply, kind) => {
   expect(functionError(status, reply).kind).toBe(kind);
+});
+
+test('a guest whose token is refused is told of the key, never of a session', () => {
+  const words = (code) => guestCallError(401, { code, message: 'JWT refused' }).message;
+  expect(words('PGRST301')).toContain('this app’s key');
+  expect(words('PGRST303')).toContain('having trouble');
 });
 
 test('the pause between two mails to one address is given in seconds', () => {

@@ -37,6 +37,7 @@ const isRefusal = (reply) =>
 const inOrder = oneAtATime();
 let connection = null;
 
+// This client only renews and ends the session, so each of its requests is safe to repeat.
 function withSession(call, signal) {
   if (!connection || connection.isRetired()) {
     connection = connectAuth({
@@ -83,8 +84,9 @@ export const AuthService = {
     inOrder(async () => {
       const tellServer = (signal) =>
         withSession((auth) => auth.signOut({ scope: 'local' }), signal);
-      if (readConnection().online)
+      if (readConnection().online) {
         await withTimeLimit(tellServer, SIGN_OUT_LIMIT_MS).catch(() => {});
+      }
       connection?.retire();
       await DiskService.forgetSession().catch(throwAsStorageFailure);
     }),

@@ -40,7 +40,8 @@ function beginVisit() {
     },
   };
 
-  // Signing up, and sending or spending a code, must not be repeated when the connection breaks.
+  // `expect` is the reply's shape where that is not a session. By default a request whose connection
+  // breaks is not repeated, since signing up, and sending or spending a code, must happen once.
   async function ask(call, { expect, mails, send = fetch } = {}) {
     const { data, error } = await callServer((signal) => {
       const isVerdict = ({ ok, status }, reply) =>
@@ -55,9 +56,9 @@ function beginVisit() {
 
   return {
     signIn: (email, password) =>
-      ask((auth) => auth.signInWithPassword({ email, password }), {
-        send: retryingFetch,
-      }).then(toMember),
+      ask((auth) => auth.signInWithPassword({ email, password }), { send: retryingFetch }).then(
+        toMember,
+      ),
 
     /** The new member, or null when the address must be confirmed first. */
     async signUp(email, password) {

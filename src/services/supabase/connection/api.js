@@ -1,6 +1,6 @@
 import { AuthService } from '../AuthService';
 import { ServiceError } from './errors';
-import { dataApiError, functionError } from './failedReplies';
+import { dataApiError, functionError, guestCallError } from './failedReplies';
 import { retryingFetch } from './retryingFetch';
 import { callServer } from './serverCall';
 import { onlyDataApiReplies, sessionlessClient } from './supabaseClient';
@@ -10,14 +10,14 @@ const functionClient = sessionlessClient(retryingFetch);
 let handleRefusedSession = () => {};
 
 // A reply of another shape is not our server's, but a portal's or a proxy's.
-function checked(data, expect = () => true) {
+function checked(data, expect) {
   if (!expect(data)) throw new ServiceError('offline');
   return data;
 }
 
-async function runQuery(query, signal, expect) {
+async function runQuery(query, signal, expect, toError = dataApiError) {
   const { data, error, status } = await query.retry(false).abortSignal(signal);
-  if (error || status >= 300) throw dataApiError(status, error);
+  if (error || status >= 300) throw toError(status, error);
   return checked(data, expect);
 }
 
@@ -60,15 +60,18 @@ export function onSessionRefused(listener) {
  * Runs the query that `build(client)` gives, without waiting for auth.
  * Here and below, `expect(data)` says whether the reply has the right shape.
  */
-export const callAsGuest = (build, { expect, limitMs } = {}) =>
-  callServer(async (signal) => runQuery(build(await dataClient()), signal, expect), limitMs);
+export const callAsGuest = (build, { expect, limitMs }) =>
+  callServer(
+    async (signal) => runQuery(build(await dataClient()), signal, expect, guestCallError),
+    limitMs,
+  );
 
-export const callAsMember = (memberId, build, { expect, limitMs } = {}) =>
+export const callAsMember = (memberId, build, { expect, limitMs }) =>
   callWithToken(memberId, limitMs, async (bearer, signal) =>
     runQuery(build(await dataClient()).setHeader('Authorization', bearer), signal, expect),
   );
 
-export const invokeAsMember = (memberId, name, body, { expect, limitMs } = {}) =>
+export const invokeAsMember = (memberId, name, body, { expect, limitMs }) =>
   callWithToken(memberId, limitMs, (bearer, signal) =>
     runFunction(name, { body, headers: { Authorization: bearer }, signal }, expect),
   );

@@ -35,6 +35,13 @@ export function dataApiError(status, reply) {
   return new ServiceError(kind ?? KIND_BY_STATUS[status] ?? 'server');
 }
 
+/** A guest has no session to expire: the only token in the call is the app's key. */
+export function guestCallError(status, reply) {
+  if (reply?.code === 'PGRST301') return new WrongKeyError();
+  const error = dataApiError(status, reply);
+  return error.kind === 'expired' ? new ServiceError('server') : error;
+}
+
 export function functionError(status, reply) {
   if (reply?.code === 'NOT_FOUND') return new ServiceError('server'); // It was never deployed.
   if (!isText(reply?.error) || status >= 500) return gatewayError(status, reply);

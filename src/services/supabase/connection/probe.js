@@ -1,4 +1,4 @@
-import { dataApiError, isDataApiError } from './failedReplies';
+import { guestCallError, isDataApiError } from './failedReplies';
 import { onlyDataApiReplies, sessionlessClient } from './supabaseClient';
 
 // With no retries: whoever probes decides when to ask again.
@@ -8,6 +8,7 @@ const probeClient = sessionlessClient(onlyDataApiReplies(fetch));
 export async function probe(signal) {
   const query = (await probeClient()).from('opportunities').select('id').limit(0);
   const { error, status } = await query.retry(false).abortSignal(signal);
-  const hasAnswered = status === 200 || (status < 500 && isDataApiError(error));
-  if (!hasAnswered) throw dataApiError(status, error);
+  // The data API's own 404 is from a project whose migrations have not been pushed.
+  const hasAnswered = status === 200 || (status === 404 && isDataApiError(error));
+  if (!hasAnswered) throw guestCallError(status, error);
 }
