@@ -140,7 +140,7 @@ test('a browser promises no alarm, and offers the calendar', async ({ app }) => 
   await app.openTab('Profile');
   await app.press('Send a test alert');
   await app.sees('Notices work here');
-  expect(await app.download(app.inDialog('Add favorites to my calendar'))).toContain(item.title);
+  expect(await app.download(app.inDialog('Add 1 deadline to calendar'))).toContain(item.title);
 });
 
 test('permission is asked from the new member’s card, never at launch', async ({ app, page }) => {

@@ -104,3 +104,15 @@ test('signing out offline silences the phone at once, and the task releases the 
   expect(await rowsOf('device_tokens', member)).toEqual([]);
   expect(system.tasks.size).toBe(0);
 });
+
+test('an app that was put to sleep offline finds its connection when the task wakes it', async () => {
+  const NetInfo = require('@react-native-community/netinfo');
+  const stopWatching = require('../../src/state/app/device').watchConnection(() => {});
+  const [report] = NetInfo.addEventListener.mock.lastCall;
+  report({ isConnected: false });
+  NetInfo.refresh.mockImplementation(async () => report({ isConnected: true }));
+  await publish(1);
+  await system.runBackgroundTask();
+  stopWatching();
+  expect(shownTitles()).toEqual(['New course']);
+});

@@ -117,7 +117,7 @@ const of = {
     return false;
   },
   'new times': inProfile((random) => ({
-    alarmHour: random.between(6, 23),
+    alarmHour: random.between(4, 23),
     alarmDays: [14, 7, 1, 0].filter(() => random.between(0, 3) > 0),
   })),
   switches: inProfile((random) => ({

@@ -1,4 +1,5 @@
-import { createMember } from '../support/backend.js';
+import { createMember, insertItem } from '../support/backend.js';
+import { addFavorites } from '../support/records.js';
 import { insertSamples } from '../support/samples.js';
 import { takeTours } from '../support/tours.js';
 
@@ -18,7 +19,9 @@ takeTours({
   },
 
   async profile({ app }, visit) {
-    await app.signIn(await createMember({ editor: true }), 'Profile');
+    const member = await createMember({ editor: true });
+    await addFavorites(member, [await insertItem()]);
+    await app.signIn(member, 'Profile');
     await app.press('Allow alerts');
     await app.page.getByRole('button', { name: 'Edit your details' }).click();
     await app.fill({ 'Display name': 'Night Owl', 'City or school': 'Lyceum 134, Almaty' });

@@ -1,9 +1,11 @@
 import { AlertSettings } from '../../components/account/alerts/AlertSettings';
 import { PermissionBanner } from '../../components/account/alerts/PermissionBanner';
 import { GuestInvite } from '../../components/account/GuestInvite';
-import { AboutRows } from '../../components/account/profile/AboutRows';
 import { AccountRows } from '../../components/account/profile/AccountRows';
+import { PrivacyRow } from '../../components/account/profile/PrivacyRow';
 import { ProfileSummary } from '../../components/account/profile/ProfileSummary';
+import { VersionLine } from '../../components/account/profile/VersionLine';
+import { RowGroup } from '../../components/ui/content/RowGroup';
 import { Skeleton } from '../../components/ui/feedback/Skeleton';
 import { LoadFailure } from '../../components/ui/feedback/StateMessage';
 import { Screen } from '../../components/ui/layout/Screen';
@@ -44,8 +46,8 @@ function MemberProfile({ email }) {
       {profile ? <ProfileSummary profile={profile} email={email} /> : placeholder}
       <PermissionBanner profile={profile} />
       {profile && <AlertSettings profile={profile} />}
-      <AboutRows />
       <AccountRows />
+      <VersionLine />
     </ScrollBody>
   );
 }
@@ -59,7 +61,10 @@ export function ProfileScreen() {
         <MemberProfile key={member.id} email={member.email} />
       ) : (
         <GuestInvite {...INVITATION}>
-          <AboutRows />
+          <RowGroup>
+            <PrivacyRow />
+          </RowGroup>
+          <VersionLine />
         </GuestInvite>
       )}
     </Screen>

@@ -1,4 +1,3 @@
-import { REMINDER_LEAD_DAYS } from '../../../domain/notices/noticeKinds';
 import { AlarmService } from '../../../services/device/alerts/AlarmService';
 import { changeProfile } from '../../../state/account/profile';
 import { usePermission } from '../../../state/notices/alerts/permission';
@@ -13,7 +12,7 @@ import { TestAlertRow } from './TestAlertRow';
 function useReach({ hasGateway, pushEnabled }) {
   const permission = usePermission();
   const { token, runsInBackground } = usePush();
-  if (!pushEnabled) return 'Off, so reminders don’t ring either';
+  if (!pushEnabled) return 'Off, so nothing rings';
   if (!AlarmService.canRing) return 'For the phone app';
   if (permission !== 'granted') return 'Not allowed on this phone';
   if (hasGateway && token) return 'Even while the app is closed';
@@ -40,7 +39,7 @@ export function AlertSettings({ profile }) {
       <SwitchRow
         icon="deadline"
         title="Deadline reminders"
-        detail={`Alarms, and a notice ${REMINDER_LEAD_DAYS} days ahead`}
+        detail="Before a favorite closes"
         on={profile.deadlineReminders}
         onChange={(deadlineReminders) => changeProfile({ deadlineReminders })}
       />

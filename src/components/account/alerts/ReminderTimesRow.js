@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { LEAD_DAYS, wantsAlarms } from '../../../domain/alarms/plan';
 import { describeTimes, formatHour, LEAD_LABELS } from '../../../domain/alarms/wording';
+import { REMINDER_LEAD_DAYS } from '../../../domain/notices/noticeKinds';
 import { changeProfile, setAlarmDay } from '../../../state/account/profile';
 import { Checkbox } from '../../forms/Checkbox';
 import { RadioGroup } from '../../forms/RadioGroup';
@@ -8,16 +9,11 @@ import { Text } from '../../ui/content/Text';
 import { Banner } from '../../ui/feedback/Banner';
 import { SheetRow } from './SheetRow';
 
-const FIRST_HOUR = 6;
-const HOURS = Array.from({ length: 16 }, (_, index) => ({
+const FIRST_HOUR = 4;
+const HOURS = Array.from({ length: 24 - FIRST_HOUR }, (_, index) => ({
   value: FIRST_HOUR + index,
   label: formatHour(FIRST_HOUR + index),
 }));
-
-const SHEET = {
-  message:
-    'The phone app rings once a day at most, even offline. Events and courses also ring the day before they start.',
-};
 
 export function ReminderTimesRow({ profile }) {
   const isOn = wantsAlarms(profile);
@@ -26,7 +22,7 @@ export function ReminderTimesRow({ profile }) {
       icon="reminder"
       title="Reminder times"
       detail={isOn ? describeTimes(profile) : 'Off'}
-      sheet={SHEET}
+      sheet={{ message: 'The phone app rings once a day at most, even offline.' }}
     >
       {!isOn && (
         <Banner
@@ -51,10 +47,15 @@ export function ReminderTimesRow({ profile }) {
         <RadioGroup
           label="Time of day"
           options={HOURS}
+          columns={5}
           value={profile.alarmHour}
           onChange={(alarmHour) => changeProfile({ alarmHour })}
         />
       </View>
+      <Text variant="caption" color="muted">
+        Events and courses also ring the day before they start. The notice {REMINDER_LEAD_DAYS} days
+        before a deadline keeps its own time.
+      </Text>
     </SheetRow>
   );
 }

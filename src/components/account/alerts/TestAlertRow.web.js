@@ -1,12 +1,31 @@
+import { isDue } from '../../../domain/favorites/progress';
+import { deadlineEntry } from '../../../domain/item/calendar';
+import { plural } from '../../../domain/text';
+import { useToday } from '../../../state/app/device';
+import { addDeadlinesToCalendar } from '../../../state/favorites/calendarExport';
+import { useFavoriteList } from '../../../state/favorites/favorites';
 import { InfoRow } from '../../ui/content/InfoRow';
+import { Button } from '../../ui/controls/Button';
 import { SheetRow } from './SheetRow';
+
+function CalendarButton() {
+  const today = useToday();
+  const due = useFavoriteList().favorites.filter((favorite) => isDue(favorite, today));
+  if (due.length === 0) return null;
+  return (
+    <Button
+      label={`Add ${plural(due.length, 'deadline')} to calendar`}
+      onPress={() => addDeadlinesToCalendar(due.map(({ item }) => deadlineEntry(item, new Date())))}
+    />
+  );
+}
 
 export function TestAlertRow() {
   return (
     <SheetRow
       icon="test"
       title="Send a test alert"
-      detail="Needs the phone app. Here, use your calendar."
+      detail="A browser can’t. Your calendar can."
       sheet={{ title: 'Alerts in a browser', cancelLabel: 'Close' }}
     >
       <InfoRow
@@ -24,8 +43,9 @@ export function TestAlertRow() {
       <InfoRow
         icon="addToCalendar"
         title="Your calendar can ring instead"
-        detail="Each saved deadline goes in with its own alarm."
+        detail="A deadline that you add to it has its own alarm. Add it again if the date moves."
       />
+      <CalendarButton />
     </SheetRow>
   );
 }

@@ -8,6 +8,7 @@ import { InfoRow } from '../../ui/content/InfoRow';
 import { RowGroup } from '../../ui/content/RowGroup';
 import { Spinner } from '../../ui/feedback/Spinner';
 import { DeleteAccountDialog } from './DeleteAccountDialog';
+import { PrivacyRow } from './PrivacyRow';
 
 async function signOutKnowingly() {
   const unsent = await sendBeforeLeaving();
@@ -31,6 +32,7 @@ export function AccountRows() {
   return (
     <>
       <RowGroup title="Account">
+        <PrivacyRow />
         <InfoRow
           icon="signOut"
           tone="neutral"

@@ -45,7 +45,8 @@ async function follow(makePlan) {
   if (!alarms) return { clock, needsSync: true };
 
   await AlarmService.hold(alarms.map(withMessage));
-  await DiskService.device.cache({ alarms: recordAlarms(clock, alarms) });
+  if (record || alarms.length > 0)
+    await DiskService.device.cache({ alarms: recordAlarms(clock, alarms) });
   return {
     clock,
     needsSync: false,

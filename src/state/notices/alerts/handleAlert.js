@@ -5,7 +5,8 @@ import { readFavorite } from '../../favorites/favorites';
 import { queryClient } from '../../app/queryClient';
 import { feedKey } from '../../feed/feedCache';
 import { syncAccount } from '../../outbox/accountData';
-import { markRead, reloadNotices } from '../notices';
+import { reloadNotices } from '../noticeCache';
+import { markPushRead } from '../readMarks';
 import { syncAlarms } from './alarms';
 
 function markApplied(id) {
@@ -37,7 +38,7 @@ function handleNotice({ payload, tapped }, { openItem, openTab }) {
   if (!tapped) return;
   if (merged) openTab('Notifications');
   else if (payload.opportunityId) {
-    markRead({ opportunityId: payload.opportunityId, kind: payload.kind });
+    markPushRead(payload);
     openItem(payload.opportunityId);
   }
 }

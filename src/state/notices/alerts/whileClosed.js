@@ -4,6 +4,7 @@ import { noticeAlert } from '../../../domain/notices/noticeAlert';
 import { isText } from '../../../domain/shapes';
 import { AlarmService } from '../../../services/device/alerts/AlarmService';
 import { DiskService } from '../../../services/device/DiskService';
+import { NetworkService } from '../../../services/device/NetworkService';
 import { NoticeService } from '../../../services/supabase/NoticeService';
 import { readProfile } from '../../account/profile';
 import { currentMemberId } from '../../account/session';
@@ -35,7 +36,8 @@ async function announceUnread(memberId) {
 /** The background task's work. The system may have started the app for this alone. */
 export const catchUpWhileClosed = () =>
   inOrder(async () => {
-    await restoreDevice();
+    // A sleeping app hears nothing of the network, and may still believe that it is offline.
+    await Promise.all([restoreDevice(), NetworkService.recheck()]);
     await reconcileDevice();
     const memberId = currentMemberId();
     if (!memberId) return;
@@ -45,5 +47,5 @@ export const catchUpWhileClosed = () =>
     await syncAlarms();
     if (!(await syncAccount())) return;
     await syncAlarms();
-    if (permission === 'granted') await announceUnread(memberId);
+    if (permission === 'granted' && readProfile()?.pushEnabled) await announceUnread(memberId);
   });
