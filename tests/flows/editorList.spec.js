@@ -63,7 +63,7 @@ test('Delete skips what is saved, and offers to archive it', async ({ app }) => 
   await tick(app, 'Select Unwanted');
   await app.press('Delete');
   await expect(dialog(app)).toContainText(/Delete 1 item\?.*Saved by 1 member/);
-  await app.press('Delete, and archive 1 saved item');
+  await app.press('Delete 1 and archive 1');
   await app.lists(['Untouched']);
   expect(await storedItems()).toMatchObject([
     { title: 'Untouched' },

@@ -34,6 +34,7 @@ export function EditorListScreen({ navigation }) {
     value,
     label,
     count: list.counts?.[value],
+    ...(value === 'reported' && list.counts?.reported > 0 && { icon: 'report', tone: 'warning' }),
   }));
   const Items = wide ? ItemTable : ItemCards;
   const selectionBar = <SelectionBar status={list.criteria.status} bulk={bulk} />;

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { ITEM_LIMITS } from '../../../domain/item/itemRules';
 import { cleanLine, plural } from '../../../domain/text';
+import { useWide } from '../../../hooks/useWide';
 import { useEditorFilters } from '../../../state/app/filters';
 import { useBulkProgress } from '../../../state/editor/bulkChanges';
 import { useUnsavedForms } from '../../../state/editor/form/unsavedForms';
@@ -10,6 +11,7 @@ import { Banner } from '../../ui/feedback/Banner';
 export function ListNotes({ memberId, list: { counts, view, criteria }, bulk, onOpen }) {
   const unsavedForms = useUnsavedForms(memberId);
   const changing = useBulkProgress((state) => state.progress !== null);
+  const wide = useWide();
   const isWhole = !criteria.search && !criteria.only;
 
   const notes = [
@@ -27,7 +29,9 @@ export function ListNotes({ memberId, list: { counts, view, criteria }, bulk, on
       message: `Unsaved: ${cleanLine(title).slice(0, ITEM_LIMITS.title.max) || 'an untitled opportunity'}`,
       action: { label: 'Continue', onPress: () => onOpen(routeId) },
     })),
-    isWhole &&
+    // On a phone, the Reported chip is out of sight.
+    !wide &&
+      isWhole &&
       counts?.reported > 0 && {
         id: 'reported',
         icon: 'report',

@@ -50,7 +50,10 @@ function ArchiveInstead({ review, onConfirm }) {
     .filter(({ status, savers }) => status === 'published' && savers > 0)
     .map(({ id }) => id);
   if (ids.length === 0) return null;
-  const saved = plural(ids.length, 'saved item');
+  const label =
+    review.ids.length > 0
+      ? `Delete ${formatCount(review.ids.length)} and archive ${formatCount(ids.length)}`
+      : `Archive ${plural(ids.length, 'item')} instead`;
   const { saversOfOpen } = review.audience;
   return (
     <>
@@ -58,8 +61,8 @@ function ArchiveInstead({ review, onConfirm }) {
         {`An archived item stays in its members’ Favorites, with their notes. Archiving tells ${plural(saversOfOpen, 'member')}.`}
       </Text>
       <Button
-        kind="tinted"
-        label={review.ids.length > 0 ? `Delete, and archive ${saved}` : `Archive ${saved}`}
+        kind="outline"
+        label={label}
         onPress={() => onConfirm(review, { action: 'archive', ids })}
       />
     </>

@@ -1,5 +1,5 @@
-import { StyleSheet } from 'react-native';
-import { size } from '../../../config/theme';
+import { StyleSheet, View } from 'react-native';
+import { radius, size, space } from '../../../config/theme';
 import { BULK_ACTIONS } from '../../../domain/editor/bulkReview';
 import { formatCount, plural } from '../../../domain/text';
 import { useWide } from '../../../hooks/useWide';
@@ -12,6 +12,7 @@ import { IconButton } from '../../ui/controls/IconButton';
 import { ProgressBar } from '../../ui/feedback/ProgressBar';
 import { Spinner } from '../../ui/feedback/Spinner';
 import { BottomBar } from '../../ui/layout/BottomBar';
+import { useColors } from '../../ui/theming';
 
 const MOVES = { draft: 'publish', published: 'archive', archived: 'restore' };
 
@@ -64,6 +65,7 @@ function Actions({ count, status, bulk }) {
  */
 export function SelectionBar({ status, bulk }) {
   const wide = useWide();
+  const { tones } = useColors();
   const count = useSelectedCount();
   const { progress } = useBulkProgress();
   if (!progress && count === 0) return null;
@@ -72,10 +74,12 @@ export function SelectionBar({ status, bulk }) {
   ) : (
     <Actions count={count} status={status} bulk={bulk} />
   );
-  return wide ? content : <BottomBar aboveTabs>{content}</BottomBar>;
+  if (!wide) return <BottomBar aboveTabs>{content}</BottomBar>;
+  return <View style={[styles.atDesk, { backgroundColor: tones.accent.tint }]}>{content}</View>;
 }
 
 const styles = StyleSheet.create({
+  atDesk: { paddingLeft: space.row, borderRadius: radius.field },
   line: { minHeight: size.touch },
   progress: { gap: 6 },
   clear: { marginLeft: -10 },

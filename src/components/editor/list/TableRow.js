@@ -76,7 +76,7 @@ export function TableRow({ item, search, reports, isLast, onPress }) {
       </View>
       <View role="cell" style={styles.dates}>
         <Text variant="caption" color="secondary">
-          {describeDates(item, today)}
+          {describeDates(item, today) ?? '—'}
         </Text>
       </View>
       <View role="cell" style={styles.standing}>
