@@ -32,7 +32,7 @@ insert into private.delivery_state default values;
 
 create function private.has_gateway() returns boolean
 language sql stable
-return (select has_gateway from private.delivery_state);
+return (select has_gateway from private.delivery_state where only_row);
 
 create function private.record_gateway(p_has_gateway boolean) returns void
 language sql set search_path = '' as $$

@@ -41,7 +41,7 @@ export function FoldRow({ row: { fold, open, first, last }, onPress }) {
 /** Holds the place of an open fold's notices that are not on the device yet. */
 export function RestOfFold({ row: { failed, last }, onRetry }) {
   return (
-    <RowFrame last={last}>
+    <RowFrame last={last} washed>
       <View style={styles.tile}>{failed ? <Icon name="offline" /> : <Spinner aria-hidden />}</View>
       <Fill>
         <Text variant="detail" color="secondary">

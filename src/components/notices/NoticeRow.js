@@ -10,31 +10,37 @@ import { useColors } from '../ui/theming';
 import { RowFrame } from './RowFrame';
 import { RowTitle, UnreadDot } from './Unread';
 
-export function NoticeRow({ row: { notice, first, last }, onPress }) {
+export function NoticeRow({ row: { notice, first, last, inFold }, onPress }) {
   const today = useToday();
   const { item } = notice;
-  const { label, icon, tone, detail } = describeNotice(notice, today);
+  const { label, icon, tone, detail, detailIsMinor } = describeNotice(notice, today);
   const color = useColors().tones[tone].text;
   const unread = !notice.readAt;
   return (
     <RowFrame
       first={first}
       last={last}
+      washed={inFold}
       label={[unread && 'Unread', label, item.title, detail].filter(Boolean).join('. ')}
       onPress={() => onPress(notice)}
     >
       <DateBlock small item={item} muted={item.status === 'archived' || isOver(item, today)} />
       <Fill>
         <RowTitle unread={unread}>{item.title}</RowTitle>
-        <Row wrap gap={0} style={styles.facts}>
-          <Row gap={4} style={styles.fact}>
+        <Row wrap={!detailIsMinor} gap={0}>
+          <Row gap={4} style={styles.kind}>
             <Icon name={icon} size={14} color={color} />
             <Text variant="captionStrong" color={color} style={styles.fact}>
               {label}
             </Text>
           </Row>
           {detail ? (
-            <Text variant="caption" color="secondary" style={styles.fact}>
+            <Text
+              variant="caption"
+              color="secondary"
+              numberOfLines={detailIsMinor ? 1 : undefined}
+              style={styles.fact}
+            >
               {detail}
             </Text>
           ) : null}
@@ -46,6 +52,6 @@ export function NoticeRow({ row: { notice, first, last }, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  facts: { columnGap: 8 },
+  kind: { maxWidth: '100%', paddingEnd: 6 },
   fact: { flexShrink: 1 },
 });

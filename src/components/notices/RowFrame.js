@@ -24,7 +24,11 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  last: {
+    marginBottom: space.card,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
   wash: { backgroundColor: colors.accentWash },
   content: {
     flexDirection: 'row',

@@ -10,6 +10,7 @@ const describeNewItem = ({ item }) => ({
   icon: item.category,
   tone: item.category,
   detail: item.organizer,
+  detailIsMinor: true,
 });
 
 function describeReminder({ item, deadline = item.deadline }, today) {
@@ -56,7 +57,7 @@ const KINDS = {
 // A newer server can send a kind that this app has never heard of.
 const UNKNOWN = { label: 'Update', icon: 'notice', tone: 'neutral' };
 
-/** Gives `{ label, icon, tone, detail }`. */
+/** Gives `{ label, icon, tone, detail }`, and `detailIsMinor` if that may be cut short. */
 export const describeNotice = (notice, today) =>
   KINDS[notice.kind]?.describe(notice, today) ?? UNKNOWN;
 

@@ -10,13 +10,17 @@ const isShown = (entry) => isFold(entry) || entry.item !== null;
 
 const dayOf = (entry) => toDay(new Date(entry.createdAt));
 
+const noticeRow = (notice) => ({ id: notice.id, type: 'notice', notice });
+
 function rowsOf(entry, opened) {
   const { id } = entry;
-  if (!isFold(entry)) return [{ id, type: 'notice', notice: entry }];
+  if (!isFold(entry)) return [noticeRow(entry)];
   const open = opened.id === id;
   const row = { id: `fold/${id}`, type: 'fold', fold: entry, open };
   if (!open) return [row];
-  const contents = opened.notices.filter(isShown).flatMap((notice) => rowsOf(notice, opened));
+  const contents = opened.notices
+    .filter(isShown)
+    .map((notice) => ({ ...noticeRow(notice), inFold: true }));
   const rest = opened.complete ? [] : [{ id: `rest/${id}`, type: 'rest', failed: opened.failed }];
   return [row, ...contents, ...rest];
 }
