@@ -83,5 +83,3 @@ onItemChanges((changes) => {
   useFeedCache.setState({ items: [...held.values()] });
   storeSoon();
 });
-
-export const cacheItem = (id, item) => announceItems([{ id, item }]);
