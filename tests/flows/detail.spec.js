@@ -63,7 +63,7 @@ test('Share gives the text and the calendar file', async ({ app, page, context }
   await app.text('Copy as text').click();
   await app.sees('Copied');
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
-    `Math Camp\nDeadline: 1 Feb 2090\n${item.links[0].url}`,
+    `Math Camp\nDeadline: 1 Feb 2090\nhttps://foothold.example.org/opportunity/${item.id}`,
   );
 
   await app.press('Share');

@@ -93,6 +93,7 @@ test('one line tells what the week needs', () => {
     aFavorite('Finished', { deadline: '2027-01-08', stage: 'applied' }),
   ];
   expect(describeWeek([...TERM, ...more], TODAY)).toBe('3 close this week, 1 not started');
+  expect(describeWeek(TERM.slice(0, 5), TODAY)).toBe('1 closes this week, 1 next week');
   expect(describeWeek(TERM.slice(0, 4), TODAY)).toBe('1 closes next week, 1 not started');
   expect(describeWeek(TERM.slice(0, 3), TODAY)).toBe('Nothing due this week, 1 awaits an answer');
   expect([ticked, [], undefined].map(describeSteps)).toEqual(['1 of 2 steps', null, null]);

@@ -19,17 +19,12 @@ const STAGE_LOOKS = {
   declined: { tone: 'neutral' },
 };
 
-function Fact({ icon, text }) {
-  if (!text) return null;
-  return (
-    <View style={styles.fact}>
-      {icon && <Icon name={icon} size={14} color="secondary" />}
-      <Text variant="caption" color="secondary">
-        {text}
-      </Text>
-    </View>
+const Fact = ({ text }) =>
+  text && (
+    <Text variant="caption" color="secondary">
+      {text}
+    </Text>
   );
-}
 
 export function AgendaCard({ favorite, day, search, onPress }) {
   const { item, stage, steps, hasNote } = favorite;
@@ -48,11 +43,18 @@ export function AgendaCard({ favorite, day, search, onPress }) {
         >
           <MarkedText text={title} search={search} />
         </Text>
-        <Text variant="caption" color="muted" numberOfLines={1} style={styles.besideHeart}>
-          {CATEGORY_LABELS[category]}
-          {organizer && ' · '}
-          {organizer && <MarkedText text={organizer} search={search} />}
-        </Text>
+        <View style={[styles.byline, styles.besideHeart]}>
+          <Text variant="caption" color="muted" numberOfLines={1} style={styles.shrinks}>
+            {CATEGORY_LABELS[category]}
+            {organizer && ' · '}
+            {organizer && <MarkedText text={organizer} search={search} />}
+          </Text>
+          {hasNote && (
+            <View role="img" aria-label="Has a note">
+              <Icon name="note" size={14} color="accent" />
+            </View>
+          )}
+        </View>
         <View style={styles.facts}>
           {item.status === 'archived' && <Badge tone="neutral" icon="archive" label="Archived" />}
           {stage !== 'saved' && (
@@ -61,7 +63,6 @@ export function AgendaCard({ favorite, day, search, onPress }) {
           {isToDo(stage) && <DeadlineBadge item={item} today={today} />}
           <Fact text={describeSteps(steps)} />
           <Fact text={describeStart(favorite, today)} />
-          <Fact icon="note" text={hasNote && 'Note'} />
         </View>
       </View>
     </Card>
@@ -72,6 +73,8 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1, flexDirection: 'row', alignItems: 'flex-start', gap: 10, padding: 10 },
   words: { flex: 1, justifyContent: 'center', minHeight: 48 },
   besideHeart: { marginRight: 30 },
+  byline: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  shrinks: { flexShrink: 1 },
   facts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -80,5 +83,4 @@ const styles = StyleSheet.create({
     rowGap: 4,
     marginTop: 4,
   },
-  fact: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

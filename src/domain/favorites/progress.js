@@ -22,18 +22,30 @@ export const describeStart = (favorite, today) =>
 
 const isStarted = ({ stage, steps }) => stage !== 'saved' || steps?.some(({ done }) => done);
 
-/** The agenda in one line: "3 close this week, 1 not started". */
-export function describeWeek(favorites, today) {
-  const sunday = shiftDay(today, 6 - daysSinceMonday(today));
-  const due = favorites.filter((favorite) => isDue(favorite, today));
-  const weeks = { 'this week': sunday, 'next week': shiftDay(sunday, 7) };
-  for (const [week, lastDay] of Object.entries(weeks)) {
-    const closing = due.filter(({ item }) => item.deadline <= lastDay);
-    const unstarted = closing.filter((favorite) => !isStarted(favorite)).length;
-    const line = `${plural(closing.length, 'closes', 'close')} ${week}`;
-    if (closing.length > 0) return unstarted > 0 ? `${line}, ${unstarted} not started` : line;
-  }
-  const awaiting = favorites.filter((favorite) => awaitsAnswer(favorite, today)).length;
-  const line = 'Nothing due this week';
-  return awaiting > 0 ? `${line}, ${plural(awaiting, 'awaits', 'await')} an answer` : line;
+const closingIn = (week, due) => `${plural(due.length, 'closes', 'close')} ${week}`;
+
+function notStarted(due) {
+  const count = due.filter((favorite) => !isStarted(favorite)).length;
+  return count > 0 && `${count} not started`;
 }
+
+function weekFacts(favorites, today) {
+  const sunday = shiftDay(today, 6 - daysSinceMonday(today));
+  const nextSunday = shiftDay(sunday, 7);
+  const due = favorites.filter((one) => isDue(one, today) && one.item.deadline <= nextSunday);
+  const now = due.filter(({ item }) => item.deadline <= sunday);
+  const later = due.length - now.length;
+  if (now.length > 0) {
+    return [closingIn('this week', now), notStarted(now) || (later > 0 && `${later} next week`)];
+  }
+  if (later > 0) return [closingIn('next week', due), notStarted(due)];
+  const awaiting = favorites.filter((favorite) => awaitsAnswer(favorite, today)).length;
+  return [
+    'Nothing due this week',
+    awaiting > 0 && `${plural(awaiting, 'awaits', 'await')} an answer`,
+  ];
+}
+
+/** The agenda in one line: "3 close this week, 1 not started". */
+export const describeWeek = (favorites, today) =>
+  weekFacts(favorites, today).filter(Boolean).join(', ');

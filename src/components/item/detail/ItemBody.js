@@ -33,7 +33,8 @@ function Description({ text, onOpenLink }) {
   );
 }
 
-export function ItemBody({ item: { description, links }, onOpenLink }) {
+/** Children go between the description and the links. */
+export function ItemBody({ item: { description, links }, onOpenLink, children }) {
   return (
     <>
       {description !== '' && (
@@ -48,6 +49,7 @@ export function ItemBody({ item: { description, links }, onOpenLink }) {
           </Card>
         </View>
       )}
+      {children}
       {links?.length > 0 && (
         <RowGroup title="Links">
           {links.map(({ label, url }, position) => (

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
+import { hasWork } from '../../../domain/favorites/favorites';
 import { hasDayAhead } from '../../../domain/item/calendar';
 import { isOver } from '../../../domain/item/deadlines';
 import { useAfterPaint } from '../../../hooks/useAfterPaint';
 import { useKeyboardShown } from '../../../hooks/useKeyboardShown';
 import { useToday } from '../../../state/app/device';
 import { showOrganizer } from '../../../state/app/filters';
+import { readFavorite } from '../../../state/favorites/favorites';
 import { useApplyQuestion } from '../../../state/favorites/useApplyQuestion';
 import { ReportProblem } from '../../editor/reports/ReportProblem';
 import { Application } from '../../favorites/application/Application';
@@ -32,7 +34,11 @@ export const ItemPage = memo(function ItemPage({ item, isSaved, isStale, onRetry
   // The top of the page, and a tapped heart, are painted before the rest is built.
   const showsApplication = useAfterPaint(isSaved, null);
   const showsBody = showsApplication !== null;
+  const application = showsApplication && <Application item={item} />;
+  // Work under way comes first. A plain heart never pushes the description out of sight.
+  const [applicationLeads] = useState(() => isSaved && hasWork(readFavorite(item.id)));
   const typing = useKeyboardShown();
+  const isArchived = item.status === 'archived';
   const mainLink = item.links?.[0];
 
   function handleOrganizer() {
@@ -54,7 +60,7 @@ export const ItemPage = memo(function ItemPage({ item, isSaved, isStale, onRetry
       {asking && <ApplyQuestion item={item} onAnswer={answer} />}
       {mainLink && (
         <Button
-          kind={item.status === 'archived' || isOver(item, today) ? 'outline' : 'solid'}
+          kind={isArchived || isOver(item, today) ? 'outline' : 'solid'}
           icon="external"
           label={mainLink.label}
           onPress={() => followLink(mainLink.url)}
@@ -78,10 +84,14 @@ export const ItemPage = memo(function ItemPage({ item, isSaved, isStale, onRetry
       <ScrollBody footer={bar}>
         <ItemHeading item={item} onOrganizer={handleOrganizer} />
         <ItemDates item={item}>
-          {hasDayAhead(item, today) && <AddToCalendar item={item} />}
+          {!isArchived && hasDayAhead(item, today) && <AddToCalendar item={item} />}
         </ItemDates>
-        {showsApplication && <Application item={item} />}
-        {showsBody && <ItemBody item={item} onOpenLink={followLink} />}
+        {applicationLeads && application}
+        {showsBody && (
+          <ItemBody item={item} onOpenLink={followLink}>
+            {!applicationLeads && application}
+          </ItemBody>
+        )}
         {showsBody && <ReportProblem item={item} />}
       </ScrollBody>
       {sharing && <ShareDialog item={item} onClose={() => setSharing(false)} />}
