@@ -27,7 +27,7 @@ export function useLeaveGuard(hasChanges, { busy = false, onDiscard } = {}) {
     } else if (busy) {
       showToast('Waiting for the server’s answer…');
     } else if (await askToDiscard()) {
-      onDiscard?.();
+      await onDiscard?.();
       navigation.dispatch(data.action);
     }
   });

@@ -8,7 +8,7 @@ create table private.reports (
   reason public.report_reason not null,
   details text not null,
   created_at timestamptz not null default clock_timestamp(),
-  -- A resolved report stays only while it counts towards its sender's daily limit.
+  -- A resolved report stays for a while, since it still counts towards its sender's daily limit.
   resolved boolean not null default false
 );
 create unique index one_open_report on private.reports (opportunity_id, user_id) where not resolved;

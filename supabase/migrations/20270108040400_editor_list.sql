@@ -37,8 +37,8 @@ begin
       and (term is null or strpos(search_title, term) > 0)
       and case p_only
         when 'ready' then (select refusal is null from private.draft_readiness where id = item.id)
-        when 'over' then id in (select id from private.last_days)
-        when 'reported' then id in (select id from private.reported_items)
+        when 'over' then exists (select from private.last_days where id = item.id)
+        when 'reported' then exists (select from private.reported_items where id = item.id)
         else true
       end
     order by updated_at desc, id desc

@@ -128,6 +128,9 @@ test('an unsaved form survives a restart, for its own account only', async ({ ap
     await app.signIn(member, 'Editor');
   };
   await fillNewItem(app);
+  await app.breakCalls('_opportunity');
+  await app.press('Publish');
+  await seesFailure(app);
   await app.open('/editor');
   await app.sees('Unsaved: Travel Grant');
 
@@ -140,7 +143,8 @@ test('an unsaved form survives a restart, for its own account only', async ({ ap
   await switchTo(editor);
   await app.press('Continue');
   await expect(app.field('Link 1 URL')).toHaveValue('https://example.org/travel');
-  await app.press('Discard them');
+  await app.press('Revert');
+  await app.press('Discard');
   await expect(app.field('Title')).toHaveValue('');
   await app.reload();
   await expect(app.field('Title')).toHaveValue('');

@@ -10,7 +10,7 @@ import { announceItems, onItemChanges } from '../app/itemChanges';
 import { queryClient } from '../app/queryClient';
 import { usePagedQuery } from '../app/usePagedQuery';
 import { feedKey } from '../feed/feedCache';
-import { reloadNotices } from '../notices/notices';
+import { reloadNotices } from '../notices/noticeCache';
 import { clearSelection, deselect, select } from './selection';
 
 const listKey = (...parts) => ['editorList', ...parts];

@@ -58,6 +58,7 @@ export function useBulkReview(memberId, status) {
       for (const change of changes.filter(({ ids }) => ids.length > 0)) {
         if (!(await changeMany(memberId, change))) return;
       }
+      deselect(review.skipped.map(({ id }) => id));
     },
   };
 }

@@ -46,7 +46,7 @@ export function ItemForm({ memberId, routeId, start }) {
 
   return (
     <FormProvider {...form}>
-      <BackBar title={stored ? 'Edit opportunity' : 'New opportunity'}>
+      <BackBar title={stored ? 'Edit item' : 'New opportunity'}>
         <Badge label={capitalize(status)} tone={status === 'published' ? 'success' : 'neutral'} />
       </BackBar>
       <View style={styles.panes}>
@@ -55,8 +55,8 @@ export function ItemForm({ memberId, routeId, start }) {
             <Banner
               tone="accent"
               icon="restore"
-              message="Your unsaved changes are back."
-              action={buttons.discard}
+              message="Unsaved changes restored"
+              action={buttons.revert}
             />
           )}
           {!isKept && (

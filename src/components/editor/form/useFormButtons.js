@@ -34,10 +34,6 @@ export function useFormButtons(routeId, { actions, hasChanges, running, run, for
     restore: button('Restore', publish),
     duplicate: button('Duplicate as draft', actions.duplicate, (copy) => openForm(copy.id)),
     remove: button('Delete', actions.remove),
-    discard: button(
-      'Discard them',
-      () => true,
-      () => openForm(routeId),
-    ),
+    revert: { label: 'Revert', onPress: () => openForm(routeId) },
   };
 }

@@ -5,19 +5,26 @@ import { useToday } from '../../../state/app/device';
 import { useAction } from '../../../state/app/useAction';
 import { resolveReport, useOpenReports } from '../../../state/editor/reports';
 import { Card } from '../../ui/content/Card';
-import { InfoRow } from '../../ui/content/InfoRow';
+import { Fill, Row } from '../../ui/content/Row';
 import { Text } from '../../ui/content/Text';
 import { Button } from '../../ui/controls/Button';
 import { Banner } from '../../ui/feedback/Banner';
+import { useColors } from '../../ui/theming';
 
 function Report({ report: { reason, details, count, sentAt }, onResolve }) {
   const today = useToday();
   const [resolving, run] = useAction();
-  const { label, icon } = REPORT_REASONS[reason];
+  const { label } = REPORT_REASONS[reason];
   const sent = `${plural(count, 'member')} · ${formatDay(toDay(new Date(sentAt)), today)}`;
   return (
     <>
-      <InfoRow icon={icon} tone="warning" title={label} detail={sent}>
+      <Row>
+        <Fill>
+          <Text variant="strong">{label}</Text>
+          <Text variant="caption" color="secondary">
+            {sent}
+          </Text>
+        </Fill>
         <Button
           small
           kind="outline"
@@ -26,7 +33,7 @@ function Report({ report: { reason, details, count, sentAt }, onResolve }) {
           busy={resolving}
           onPress={() => run(onResolve)}
         />
-      </InfoRow>
+      </Row>
       {details !== '' && (
         <Text variant="detail" color="secondary" selectable>{`“${details}”`}</Text>
       )}
@@ -37,6 +44,7 @@ function Report({ report: { reason, details, count, sentAt }, onResolve }) {
 /** What members say is wrong with an item, for its editors. */
 export function OpenReports({ editorId, itemId }) {
   const { data: reports, isError, refetch } = useOpenReports(editorId, itemId);
+  const { warning } = useColors().tones;
   if (isError && !reports) {
     return (
       <Banner
@@ -48,7 +56,7 @@ export function OpenReports({ editorId, itemId }) {
   }
   if (!reports?.length) return null;
   return (
-    <Card title="Reported problems">
+    <Card title="Reported problems" style={{ backgroundColor: warning.tint }}>
       {reports.map((report) => (
         <Report
           key={report.id}

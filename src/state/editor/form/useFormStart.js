@@ -7,8 +7,8 @@ const formStartKey = (opening) => ['formStart', opening];
 
 async function loadStart(memberId, routeId) {
   const unsaved = await readUnsavedForm(memberId, routeId);
-  // A new item that was never sent needs no connection to open.
-  const id = routeId === 'new' ? unsaved?.ownContent.length > 0 && unsaved.id : routeId;
+  // A new item that was never stored needs no connection to open.
+  const id = routeId === 'new' ? unsaved?.version && unsaved.id : routeId;
   return { unsaved, stored: id ? await OpportunityService.load(memberId, id) : null };
 }
 
