@@ -1,6 +1,6 @@
 // A "day" is a YYYY-MM-DD string. Days compare as text and never travel as instants.
 import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -23,8 +23,9 @@ export const toDay = (date) => formatISO(date, { representation: 'date' });
 export const localMidnight = (day) => parseISO(day);
 export const localToday = () => toDay(new Date());
 export const shiftDay = (day, days) => toDay(addDays(parseISO(day), days));
-export const daysBetween = (from, to) => differenceInCalendarDays(parseISO(to), parseISO(from));
-export const daysSinceMonday = (day) => (parseISO(day).getDay() + 6) % 7;
+// Date reads a bare day as UTC, where all days are equally long.
+export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / millisecondsInDay;
+export const daysSinceMonday = (day) => (new Date(day).getUTCDay() + 6) % 7;
 // 30 February parses as a day in March, or not at all.
 export const isDay = (text) =>
   /^[12]\d{3}-\d{2}-\d{2}$/.test(text) && new Date(text).getUTCDate() === dateOf(text);

@@ -1,6 +1,6 @@
 import { CACHE_BYTES, takeWithin } from '../../src/domain/storage/cacheBudget.js';
 import { shiftDay } from '../../src/domain/dates.js';
-import { missingFromPage, searchTerm, selectFeed } from '../../src/domain/feed/feed.js';
+import { missingFromPage, searchTerm, selectFeed, VIEWS } from '../../src/domain/feed/feed.js';
 import { anItem, titlesOf, TODAY } from '../support/items.js';
 
 const due = (days, overrides) =>
@@ -15,6 +15,11 @@ test('the order is 9 January, 1 February, none; ties go to the newest, then by i
     anItem({ title: 'None' }),
   ];
   expect(selectFeed([due(-1), ...ordered.toReversed()], { today: TODAY })).toEqual(ordered);
+});
+
+test.each(VIEWS)('the view "%s" lists a cached item through its last day', (view) => {
+  const items = [due(-1), due(0)].map((item) => ({ ...item, startDate: '2027-03-01' }));
+  expect(titlesOf(selectFeed(items, { today: TODAY, view }))).toEqual(['Day 0']);
 });
 
 test.each([

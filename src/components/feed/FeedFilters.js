@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useFeedFilters } from '../../state/app/filters';
 import { CATEGORY_CHIPS } from '../item/categoryChips';
 import { FilterBar } from '../ui/controls/FilterBar';
@@ -7,8 +6,7 @@ import { ViewSwitch } from './ViewSwitch';
 
 const CHIPS = [{ value: null, label: 'All' }, ...CATEGORY_CHIPS];
 
-// Memoized, since the screen renders with every page and each control follows the store by itself.
-export const FeedFilters = memo(function FeedFilters() {
+export function FeedFilters() {
   return (
     <>
       <FilterBar filters={useFeedFilters} chips={CHIPS}>
@@ -17,4 +15,4 @@ export const FeedFilters = memo(function FeedFilters() {
       <OrganizerFilter />
     </>
   );
-});
+}

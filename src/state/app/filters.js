@@ -2,7 +2,7 @@ import debounce from 'lodash.debounce';
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { searchTerm } from '../../domain/feed/feed';
-import { useToday } from './device';
+import { useDevice, useToday } from './device';
 
 const SEARCH_DELAY_MS = 300;
 
@@ -50,16 +50,19 @@ export function showOrganizer(organizer) {
 
 export const showAllOrganizers = () => useFeedFilters.setState({ organizer: null });
 
+const toCriteria = ({ view, chip, organizer, search }, today) => ({
+  today,
+  view,
+  category: chip,
+  organizer,
+  search,
+});
+
 /** What the feed is asked for. */
+export const readFeedCriteria = () =>
+  toCriteria(useFeedFilters.getState(), useDevice.getState().today);
+
 export function useFeedCriteria() {
   const today = useToday();
-  return useFeedFilters(
-    useShallow(({ view, chip, organizer, search }) => ({
-      today,
-      view,
-      category: chip,
-      organizer,
-      search,
-    })),
-  );
+  return useFeedFilters(useShallow((filters) => toCriteria(filters, today)));
 }

@@ -8,15 +8,23 @@ const LOOKAHEAD = 10;
 const NO_ROWS = [];
 const flatten = ({ pages }) => uniqueById(pages.flat());
 
+const pagingOptions = (queryKey, loadPage) => ({
+  queryKey,
+  queryFn: ({ pageParam, signal }) => loadPage(pageParam, signal),
+  initialPageParam: null,
+  getNextPageParam: nextCursor,
+});
+
+/** Starts a list again from its first page. If that fails, `failed` says so and the pages stay. */
+export async function refreshPages(queryKey, loadPage) {
+  await queryClient.cancelQueries({ queryKey, exact: true });
+  const firstPage = { ...pagingOptions(queryKey, loadPage), pages: 1, staleTime: 0 };
+  await queryClient.infiniteQuery(firstPage).catch(noop);
+}
+
 /** A list paged by cursor, in the shape that ListView draws. `loadPage` gets the last row so far. */
 export function usePagedQuery(queryKey, loadPage) {
-  const options = {
-    queryKey,
-    queryFn: ({ pageParam, signal }) => loadPage(pageParam, signal),
-    initialPageParam: null,
-    getNextPageParam: nextCursor,
-  };
-  const query = useInfiniteQuery({ ...options, select: flatten });
+  const query = useInfiniteQuery({ ...pagingOptions(queryKey, loadPage), select: flatten });
   const { isFetching, hasNextPage, isFetchNextPageError, fetchNextPage } = query;
   const rows = query.data ?? NO_ROWS;
 
@@ -44,10 +52,6 @@ export function usePagedQuery(queryKey, loadPage) {
     loadingMore: query.isFetchingNextPage,
     moreFailed: isFetchNextPageError && !isFetching,
     loadMore: () => fetchNextPage(),
-    /** Starts again from the first page. If that fails, `failed` says so and the pages stay. */
-    async refresh() {
-      await queryClient.cancelQueries({ queryKey, exact: true });
-      await queryClient.infiniteQuery({ ...options, pages: 1, staleTime: 0 }).catch(noop);
-    },
+    refresh: () => refreshPages(queryKey, loadPage),
   };
 }

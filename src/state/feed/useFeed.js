@@ -3,15 +3,25 @@ import { feedOrder, PAGE_SIZE, searchError, selectFeed } from '../../domain/feed
 import { withHeadings } from '../../domain/feed/feedRows';
 import { OpportunityService } from '../../services/supabase/OpportunityService';
 import { useOnline } from '../app/device';
-import { usePagedQuery } from '../app/usePagedQuery';
+import { readFeedCriteria } from '../app/filters';
+import { refreshPages, usePagedQuery } from '../app/usePagedQuery';
 import { cachePage, doubtOtherLists, feedKey, useFeedCache } from './feedCache';
 import { reloadNewCount } from './useNewCount';
 
-async function loadPage(criteria, after, signal) {
+const pagesKey = (criteria) => feedKey('pages', criteria);
+
+const pageLoader = (criteria) => async (after, signal) => {
   if (searchError(criteria.search)) return [];
   const page = await OpportunityService.loadFeedPage(criteria, after);
   if (!signal.aborted) cachePage(page, criteria, after);
   return page;
+};
+
+export function refreshFeed() {
+  const criteria = readFeedCriteria();
+  doubtOtherLists();
+  reloadNewCount();
+  return refreshPages(pagesKey(criteria), pageLoader(criteria));
 }
 
 /**
@@ -41,9 +51,7 @@ function countUpTo(items, last, criteria) {
 export function useFeed(criteria) {
   const online = useOnline();
   const cached = useFeedCache((cache) => cache.items);
-  const pages = usePagedQuery(feedKey('pages', criteria), (after, signal) =>
-    loadPage(criteria, after, signal),
-  );
+  const pages = usePagedQuery(pagesKey(criteria), pageLoader(criteria));
   const { loaded, failed, hasMore, rowsWanted } = pages;
 
   const items = useMemo(() => selectFeed(cached, criteria), [cached, criteria]);
@@ -57,17 +65,14 @@ export function useFeed(criteria) {
     [items, shown, criteria],
   );
 
+  // Offline, the cache's answer is the answer, even when that is "Nothing matches".
+  const answersOffline = !online && cached.length > 0;
   return {
     ...pages,
     rows,
-    // Offline, the cache's answer is the answer, even when that is "Nothing matches".
-    loaded: (loaded && (shown > 0 || !hasMore)) || (!online && cached.length > 0),
+    loaded: (loaded && (shown > 0 || !hasMore)) || answersOffline,
     moreFailed: pages.moreFailed && online,
-    partial: loaded ? hasMore && !online : failed || !online,
-    refresh() {
-      doubtOtherLists();
-      reloadNewCount();
-      return pages.refresh();
-    },
+    partial: loaded ? hasMore && !online : answersOffline || (failed && shown > 0),
+    refresh: refreshFeed,
   };
 }
