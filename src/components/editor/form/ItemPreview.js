@@ -2,7 +2,6 @@ import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { radius, space } from '../../../config/theme';
 import { toPreview } from '../../../domain/item/itemForm';
-import { useToday } from '../../../state/app/device';
 import { ItemDetails } from '../../item/detail/ItemDetails';
 import { OpportunityCard } from '../../item/OpportunityCard';
 import { SectionHeading } from '../../ui/content/SectionHeading';
@@ -12,7 +11,6 @@ import { themedStyles } from '../../ui/theming';
 export function ItemPreview({ withDetail }) {
   const styles = useStyles();
   const item = toPreview(useWatch());
-  const today = useToday();
   return (
     <View role="region" aria-label="Preview" style={styles.preview}>
       <SectionHeading>{withDetail ? 'Preview in the feed' : 'Preview'}</SectionHeading>
@@ -21,7 +19,7 @@ export function ItemPreview({ withDetail }) {
         <>
           <SectionHeading style={styles.apart}>Once opened</SectionHeading>
           <View style={styles.page}>
-            <ItemDetails item={item} today={today} />
+            <ItemDetails item={item} />
           </View>
         </>
       )}
