@@ -2,7 +2,6 @@
 
 export const isText = (value) => typeof value === 'string';
 export const isFlag = (value) => typeof value === 'boolean';
-export const isNothing = (value) => value === null;
 
 export const orNull = (check) => (value) => value === null || check(value);
 

@@ -1,4 +1,5 @@
 import { createMember, insertItem, instance } from '../../support/backend.js';
+import { fillNewItem } from '../../support/editorForm.js';
 import { expect, test } from '../../support/flowTest.js';
 import { favoriteIds } from '../../support/records.js';
 import { answerCalls, expectSignedIn, opensAccount } from './helpers.js';
@@ -48,6 +49,18 @@ for (const [kind, reply] of Object.entries({
     expect(await opensAccount(instance, member)).toBe(true);
   });
 }
+
+test('a portal’s answer to Publish is a connection failure, and keeps the form', async ({
+  app,
+  page,
+}) => {
+  await app.signIn(await createMember({ editor: true }), 'Editor');
+  await fillNewItem(app);
+  await answerCalls(app, '/functions/', { json: { status: 'Please log in' } });
+  await app.press('Publish');
+  await expect(page.getByText(/Couldn’t reach Foothold/)).toBeVisible();
+  await expect(app.field('Title')).toHaveValue('Travel Grant');
+});
 
 test('a portal’s empty list or null is not taken for “no items” or “deleted”', async ({ app }) => {
   const item = await insertItem();

@@ -161,22 +161,39 @@ for (const [when, leave] of Object.entries({
   });
 }
 
-test('closing Sign in during a slow request leaves a guest, with no session', async ({
-  app,
-  page,
-}) => {
-  const [member, item] = await Promise.all([createMember(), insertItem()]);
+/** Signs in for a guest's heart with a double tap, and gives the one request, held back. */
+async function signInSlowly(app, member, item) {
   const held = [];
   await app.intercept('/auth/v1/token', (route) => held.push(route));
   await app.open();
   await app.saveHeart(item.title).click();
   await app.fill({ Email: member.email, Password: member.password });
-  await app.press('Sign in');
+  await app.button('Sign in').dblclick();
   await expect.poll(() => held.length).toBe(1);
+  return held[0];
+}
+
+test('reading Privacy during a slow request ends signed in, with the heart saved @slow', async ({
+  app,
+}) => {
+  const [member, item] = await Promise.all([createMember(), insertItem()]);
+  const held = await signInSlowly(app, member, item);
+  await app.press('Privacy');
+  await expect(app.page).toHaveURL(/privacy/);
+  await held.continue();
+  await expect(app.savedHeart(item.title)).toBeVisible();
+});
+
+test('closing Sign in during a slow request leaves a guest, with no session', async ({
+  app,
+  page,
+}) => {
+  const [member, item] = await Promise.all([createMember(), insertItem()]);
+  const held = await signInSlowly(app, member, item);
   await app.press('Close');
   await Promise.all([
-    page.waitForEvent('requestfinished', (request) => request === held[0].request()),
-    held[0].continue(),
+    page.waitForEvent('requestfinished', (request) => request === held.request()),
+    held.continue(),
   ]);
 
   await app.openTab('Profile');

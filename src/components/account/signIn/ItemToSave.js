@@ -14,7 +14,7 @@ export function ItemToSave({ item }) {
             {item.title}
           </Text>
           <Text variant="caption" color="muted">
-            Will be saved once you sign in
+            Saves when you sign in
           </Text>
         </Fill>
       </Row>

@@ -25,6 +25,6 @@ export function SignInHeading({ step, mail, reason }) {
 
 const styles = StyleSheet.create({
   heading: { alignItems: 'center', gap: 4, marginBottom: 4 },
-  centred: { alignSelf: 'stretch', textAlign: 'center' },
+  centred: { width: '100%', maxWidth: 350, textAlign: 'center' },
   title: { marginTop: 12 },
 });

@@ -56,7 +56,7 @@ export const WORDING = {
   finishSignUp: { ...CONFIRM, intro: 'Type your password again, with the code that we sent to' },
   reset: {
     title: 'Set a new password',
-    intro: 'If it has an account, we sent a code to',
+    intro: 'If it has an account, we sent a\u00a0code\u00a0to',
     action: 'Set password',
     links: { askReset: 'Change address' },
     labels: { newPassword: 'New password' },
