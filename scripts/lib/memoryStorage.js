@@ -12,8 +12,9 @@ export class MemoryStorage {
   multiRemove = async (keys) => keys.forEach((key) => this.values.delete(key));
 
   multiSet = async (pairs) => {
-    const after = new Map([...this.values, ...pairs]);
-    if (this.size(after) > this.capacity) throw new Error('The disk is full.');
-    this.values = after;
+    if (this.capacity < Infinity && this.size(new Map([...this.values, ...pairs])) > this.capacity) {
+      throw new Error('The disk is full.');
+    }
+    pairs.forEach(([key, text]) => this.values.set(key, text));
   };
 }

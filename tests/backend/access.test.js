@@ -56,7 +56,7 @@ async function freshRows() {
     favorites: {
       row: pair,
       added: { ...mine, opportunity_id: unsaved.id },
-      change: { opportunity_id: unsaved.id },
+      change: { stage: 'applied', note: 'Sent' },
     },
     notices: {
       row: pair,
@@ -84,7 +84,7 @@ describe.each([
   ['profiles', { select: OWNER, insert: NOBODY, update: OWNER, delete: NOBODY }],
   ['opportunities', { select: ROLES, insert: EDITOR, update: EDITOR, delete: EDITOR }],
   ['links', { select: ROLES, insert: EDITOR, update: EDITOR, delete: EDITOR }],
-  ['favorites', { select: OWNER, insert: OWNER, update: NOBODY, delete: OWNER }],
+  ['favorites', { select: OWNER, insert: OWNER, update: OWNER, delete: OWNER }],
   ['notices', { select: OWNER, insert: NOBODY, update: OWNER, delete: NOBODY }],
   ['notification_prefs', { select: OWNER, insert: NOBODY, update: OWNER, delete: NOBODY }],
   ['device_tokens', { select: OWNER, insert: OWNER, update: NOBODY, delete: OWNER }],
@@ -151,6 +151,9 @@ describe.each([
 test.each([
   ['owner', 'profiles', { is_editor: true }],
   ['owner', 'profiles', { email: 'someone-else@example.org' }],
+  ['owner', 'favorites', { opportunity_id: randomUUID() }],
+  ['owner', 'favorites', { user_id: randomUUID() }],
+  ['owner', 'favorites', { changed_at: '2020-01-01T00:00:00Z' }],
   ['owner', 'notices', { kind: 'deadline_soon' }],
   ['owner', 'notices', { opportunity_id: randomUUID() }],
   ['editor', 'profiles', { is_editor: true }],
@@ -169,7 +172,11 @@ test.each([
   ['feed_page', ROLES, { p_today: today }],
   ['release_device', ROLES, { p_id: randomUUID(), p_token: 'unknown' }],
   ['list_favorites', MEMBERS, {}],
+  ['compare_account', MEMBERS, { p_sums: [] }],
+  ['get_favorites', MEMBERS, { p_ids: [] }],
   ['notices_page', MEMBERS, {}],
+  ['folded_notices_page', MEMBERS, {}],
+  ['unannounced_notices', MEMBERS, {}],
   ['unread_notice_count', MEMBERS, {}],
   ['set_category_alerts', MEMBERS, { p_category: 'grant', p_enabled: true }],
   ['register_device', MEMBERS, { p_token: 'shared', p_platform: 'ios' }],
@@ -178,11 +185,13 @@ test.each([
   ['archive_finished', EDITOR, { p_today: today }],
   ['save_opportunity', EDITOR, { p_item: { id: randomUUID(), title: 'Draft', category: 'event' } }],
   ['find_link_duplicates', EDITOR, { p_urls: ['https://example.org'] }],
-  ['publish_opportunity', NOBODY, { p_id: randomUUID(), p_with_push: false }],
-  ['start_deadline_reminders', NOBODY, { p_with_push: false }],
-  ['create_notices', NOBODY, {}],
+  ['count_audience', EDITOR, {}],
+  ['publish_opportunities', NOBODY, { p_ids: [], p_has_gateway: true }],
+  ['start_daily_job', NOBODY, {}],
+  ['create_notices', NOBODY, { p_has_gateway: true }],
+  ['prune_notices', NOBODY, {}],
   ['claim_pushes', NOBODY, { p_limit: 1 }],
-  ['settle_pushes', NOBODY, { p_sent: [1], p_gone: [2] }],
+  ['settle_pushes', NOBODY, { p_done: [], p_gone: [], p_failed: [], p_untried: [] }],
 ])('%s answers %j and refuses the rest', async (name, allowed, parameters) => {
   const callers = await rolesThatCan(async (client) => {
     const code = await errorCodeOf(client.rpc(name, parameters));
@@ -201,4 +210,50 @@ test('every public table has row-level security, and no client can truncate one'
       or has_table_privilege('authenticated', oid, 'truncate')
     )`);
   expect(unguarded).toEqual([]);
+});
+
+test('no client can reach the private schema, and a guest only the feed’s functions', async () => {
+  const [{ reaches, names }] = await sql(`
+    select
+      has_schema_privilege('anon', 'private', 'usage')
+        or has_schema_privilege('authenticated', 'private', 'usage') as reaches,
+      array(
+        select proname::text from pg_proc
+        where pronamespace = 'public'::regnamespace and has_function_privilege('anon', oid, 'execute')
+        order by proname
+      ) as names`);
+  expect(reaches).toBe(false);
+  expect(names).toEqual(['count_new_items', 'feed_page', 'get_opportunity', 'release_device']);
+});
+
+describe('a note and a checklist', () => {
+  const SECRET = 'Only mine';
+  let item;
+
+  beforeAll(async () => {
+    item = await insertItem();
+    const work = { note: SECRET, steps: [{ id: 'a', text: SECRET, done: false }] };
+    await dataOf(people.owner.client.from('favorites').insert({ opportunity_id: item.id, ...work }));
+    for (const role of ['other', 'editor']) await favorite(people[role], item);
+  });
+
+  test.each([
+    ['the table', (client) => client.from('favorites').select()],
+    ['their item', (client) => client.from('opportunities').select('id,favorites(note,steps)')],
+    ['get_favorites', (client) => client.rpc('get_favorites', { p_ids: [item.id] })],
+    [
+      'apply_changes',
+      async (client) => {
+        const { data } = await people.owner.client.rpc('compare_account', { p_sums: [] });
+        return client.rpc('apply_changes', {
+          p_member: people.owner.id,
+          p_changes: [{ kind: 'saved', id: item.id, value: true }],
+          p_version: data.version,
+        });
+      },
+    ],
+  ])('are read through %s by their owner alone', async (_, read) => {
+    const reveals = async (client) => JSON.stringify(await read(client)).includes(SECRET);
+    expect(await rolesThatCan(reveals)).toEqual(OWNER);
+  });
 });

@@ -37,6 +37,8 @@ describe('sign-up', () => {
       user_id: member.id,
       push_enabled: true,
       deadline_reminders: true,
+      alarm_days: [7, 1, 0],
+      alarm_hour: 9,
       categories: ['course', 'event', 'internship', 'grant', 'olympiad', 'scholarship'],
     });
   });

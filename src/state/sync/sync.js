@@ -57,6 +57,7 @@ export function createSync({ replica, descriptions, server, waitingItems, today,
     const listed = new Map();
     let reply;
     for (let skip = 0; !reply || reply.more; skip += reply.stamps.length) {
+      if (reply) await server.whenIdle();
       const askedAt = replica.now();
       reply = await server.compare(sums, skip);
       replica.takeAccount(reply, askedAt);
