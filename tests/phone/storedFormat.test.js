@@ -9,6 +9,7 @@ import { queryClient } from '../../src/state/app/queryClient';
 import { readFavorite } from '../../src/state/favorites/favorites';
 import { useFeedCache } from '../../src/state/feed/feedCache';
 import { useAlertsSetup } from '../../src/state/notices/alerts/alertsSetup';
+import { noticeKeys } from '../../src/state/notices/noticeCache';
 import { currentData, waitingReads } from '../../src/state/outbox/accountData';
 import format1 from './format1.json';
 
@@ -36,8 +37,10 @@ test('format 1 opens whole, beside a damaged value and another project’s data'
   expect(waitingReads()).toEqual(format1['account/m/cache/unsentReads']);
   expect(readProfile()).toMatchObject(format1['account/m/cache/profile']);
   expect(useAlertsSetup.getState().offered).toBe(false);
-  expect(queryClient.getQueryData(['unread', 'm'])).toEqual(format1['account/m/cache/unread']);
-  expect(queryClient.getQueryData(['notices', 'm']).pages).toEqual([
+  expect(queryClient.getQueryData(noticeKeys.unread('m'))).toEqual(
+    format1['account/m/cache/unread'],
+  );
+  expect(queryClient.getQueryData(noticeKeys.list('m')).pages).toEqual([
     format1['account/m/cache/notices'],
   ]);
 });

@@ -16,7 +16,7 @@ const SENTENCES = {
       ? `${nameOf(first)} stays in Favorites, as it has a note from another device`
       : `${count} opportunities stay in Favorites, as they have notes from another device`,
   checklistFull: (first) =>
-    `${nameOf(first)} got to ${APPLICATION_LIMITS.steps} steps on another device`,
+    `${nameOf(first)} has ${APPLICATION_LIMITS.steps} steps with those from another device, so no more fit`,
 };
 
 const notAccepted = (_, count) => `${plural(count, 'change')} couldn’t be saved`;

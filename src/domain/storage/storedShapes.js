@@ -20,13 +20,6 @@ export const hasDescription = shaped({
 
 export const isItem = (item) => isShortItem(item) && hasDescription(item);
 
-const isNotice = (notice) =>
-  isText(notice?.id) && Date.parse(notice.createdAt) > 0 && (!notice.item || isItem(notice.item));
-
 export const isItemList = listOf(isItem);
-export const isMember = (member) => isText(member?.id) && isText(member.email);
-export const isProfile = (profile) =>
-  isText(profile?.displayName) && Array.isArray(profile.categories);
-export const isNoticeList = listOf(isNotice);
-export const isReadList = listOf((read) => isText(read?.opportunityId));
-export const isPushReceipt = (receipt) => isText(receipt?.id) && isText(receipt.token);
+
+export const isMember = shaped({ id: isText, email: isText });

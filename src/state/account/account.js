@@ -10,9 +10,9 @@ import { queryClient } from '../app/queryClient';
 import { hideToast, showError } from '../app/toast';
 import { openAlertsSetup } from '../notices/alerts/alertsSetup';
 import { leavePush, syncPush } from '../notices/alerts/push';
+import { openNotices } from '../notices/storedNotices';
 import { openMemberData, syncAccount } from '../outbox/accountData';
 import { showRefusals } from '../outbox/refusals';
-import { openAccountQueries } from './accountQueries';
 import { currentMemberId, resumingAfterSignIn, useSession } from './session';
 
 const NOT_SIGNED_OUT =
@@ -34,7 +34,7 @@ async function switchTo(member) {
     }
     useSession.setState({ member: null });
     await Promise.all(closers.splice(0).map((close) => close()));
-    const openers = member ? [openMemberData, openAccountQueries, openAlertsSetup] : [];
+    const openers = member ? [openMemberData, openNotices, openAlertsSetup] : [];
     closers = await Promise.all(openers.map((open) => open(member.id)));
   }
   useSession.setState({ member, refused: false });

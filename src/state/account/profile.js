@@ -1,6 +1,6 @@
 // The member's details and alert settings, with waiting changes laid over them. The profile is
 // undefined until this device has fetched it.
-import { currentData, submit, syncAccount, useAccountData } from '../outbox/accountData';
+import { currentData, submit, useAccountData } from '../outbox/accountData';
 
 export const readProfile = () => currentData()?.profile();
 
@@ -31,10 +31,3 @@ export const setCategoryAlerts = (category, on) =>
   submit({ kind: 'category', id: category, value: on });
 
 export const setAlarmDay = (days, on) => submit({ kind: 'alarmDay', id: String(days), value: on });
-
-export const saveDetails = changeProfile;
-export const useProfile = () => ({
-  data: useMemberProfile(),
-  isError: useProfileFailed(),
-  refetch: syncAccount,
-});

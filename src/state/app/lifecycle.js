@@ -6,9 +6,14 @@ import { restoreAccount, resumeAccount } from '../account/account';
 import { noteRefusedSession } from '../account/session';
 import { resumeSignIn } from '../account/signIn/unfinishedSignIn';
 import { restoreFeedCache, storeFeedCacheNow } from '../feed/feedCache';
-import { sendChanges } from '../outbox/accountData';
+import { sendChanges, sendChangesWithin } from '../outbox/accountData';
 import { rereadDevice, watchConnection } from './device';
 import { queryClient } from './queryClient';
+
+// A sync parses every favorite, where the first screen needs only those of its own cards.
+const FIRST_SYNC_DELAY_MS = 250;
+// The member's changes get a returning connection first, since it may not last.
+const HEAD_START_MS = 1000;
 
 let restoring;
 
@@ -16,7 +21,8 @@ let restoring;
 export const restoreDevice = () =>
   (restoring ??= Promise.all([restoreFeedCache(), restoreAccount()]));
 
-function catchUp() {
+async function catchUp() {
+  await sendChangesWithin(HEAD_START_MS);
   queryClient.invalidateQueries();
   resumeAccount();
 }
@@ -46,9 +52,10 @@ export function watchDevice() {
   followDate();
   const stopWatching = watchConnection(catchUp);
   const appState = AppState.addEventListener('change', handleAppStateChange);
-  resumeAccount();
+  const firstSyncTimer = setTimeout(resumeAccount, FIRST_SYNC_DELAY_MS);
   resumeSignIn();
   return () => {
+    clearTimeout(firstSyncTimer);
     clearTimeout(midnightTimer);
     stopWatching();
     appState.remove();

@@ -2,13 +2,15 @@
 // and its item's description and links, are undefined while the device lacks them.
 import { useEffect } from 'react';
 import { useOnline } from '../app/device';
-import { countUnsent, currentData, syncAccount, useAccountData } from '../outbox/accountData';
+import { currentData, useAccountData } from '../outbox/accountData';
 
 export const readFavorite = (id) => currentData()?.favorite(id);
 
 export const useIsSaved = (id) => useAccountData(({ data }) => Boolean(data?.favorite(id)));
 
 export const useStage = (id) => useAccountData(({ data }) => data?.favorite(id)?.stage);
+
+export const loadWholeFavorite = async (id) => currentData()?.fetchWhole([id]);
 
 /** Also fetches what the device lacks of it. */
 export function useFavorite(id) {
@@ -17,10 +19,7 @@ export function useFavorite(id) {
   const online = useOnline();
   useEffect(() => {
     // The screen says that a connection is needed, and this runs again when there is one.
-    if (isPartial)
-      currentData()
-        ?.fetchWhole([id])
-        .catch(() => {});
+    if (isPartial) loadWholeFavorite(id).catch(() => {});
   }, [id, isPartial, online]);
   return favorite;
 }
@@ -54,15 +53,3 @@ export const onFavoritesChange = (listener) =>
 /** Fetches every note, description and link that the device lacks. */
 export const loadAllNotes = async () =>
   currentData()?.fetchWhole(readFavorites().map(({ item }) => item.id));
-
-export { removeWithUndo } from './hearts';
-export const countWaiting = countUnsent;
-export const syncFavorites = syncAccount;
-export const refreshFavorites = syncAccount;
-export const findFavorite = (id) =>
-  readFavorite(id)?.item.links ? readFavorite(id).item : undefined;
-export function useFavorites() {
-  const { favorites, ...rest } = useFavoriteList();
-  const confirmed = Object.fromEntries(favorites.map(({ item }) => [item.id, item]));
-  return { confirmed, waiting: {}, ...rest };
-}

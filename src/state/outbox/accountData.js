@@ -60,6 +60,13 @@ export const waitingReads = () => currentData()?.waitingReads() ?? [];
 /** Resolves once what waits has been tried. */
 export const sendChanges = async () => currentData()?.send();
 
+/** The same, for a caller that will not wait for a request that hangs. */
+export const sendChangesWithin = (limitMs) =>
+  new Promise((resolve) => {
+    const timer = setTimeout(resolve, limitMs);
+    sendChanges().then(() => resolve(clearTimeout(timer)));
+  });
+
 /** Sends what waits and fetches what changed. Gives whether the server answered; never rejects. */
 export async function syncAccount() {
   const data = currentData();
@@ -77,7 +84,7 @@ export async function sendBeforeLeaving() {
   if (!data?.unsent()) return 0;
   hideToast(); // Its Undo ends here.
   data.endHolds();
-  await Promise.race([data.send(), new Promise((end) => setTimeout(end, LEAVING_LIMIT_MS))]);
+  await sendChangesWithin(LEAVING_LIMIT_MS);
   return data.unsent();
 }
 
@@ -88,6 +95,3 @@ export function useStalledCount() {
     data && (data.status.stalled || !online) ? data.unsent() : 0,
   );
 }
-
-export const countUnsent = () => currentData()?.unsent() ?? 0;
-export const useUnsentCount = () => useAccountData(countUnsent);

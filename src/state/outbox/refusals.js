@@ -3,11 +3,11 @@ import { AppState } from 'react-native';
 import { describeRefusals, refusedText } from '../../domain/favorites/refusals';
 import { oneAtATime, sharingRuns } from '../../domain/oneAtATime';
 import { isText, listOf, shaped } from '../../domain/shapes';
+import { copyText } from '../../services/device/copyText';
 import { DiskService } from '../../services/device/DiskService';
-import { ShareService } from '../../services/device/ShareService';
 import { currentMemberId } from '../account/session';
-import { confirm } from '../app/question';
-import { showToast } from '../app/toast';
+import { ask } from '../app/question';
+import { showToast, useToast } from '../app/toast';
 
 const READING_MS = 8000;
 
@@ -25,31 +25,44 @@ const updateUnseen = (memberId, update) =>
     return after;
   });
 
+// A message must not take the place of an Undo.
+const whenToastIsFree = () =>
+  new Promise((resolve) => {
+    if (!useToast.getState().toast?.action) return resolve();
+    const stop = useToast.subscribe(({ toast }) => toast?.action || resolve(stop()));
+  });
+
+/** Gives whether the member is done with them. Typed text goes only once copied or discarded. */
 async function show(refusals) {
   const text = refusedText(refusals);
-  if (!text) return showToast(describeRefusals(refusals), undefined, { durationMs: READING_MS });
-  const { label, confirmation } = ShareService.textAction;
-  const wantsText = await confirm({
-    title: 'What you wrote wasn’t saved',
+  if (!text) {
+    showToast(describeRefusals(refusals), undefined, { durationMs: READING_MS });
+    return true;
+  }
+  const choice = await ask({
+    title: 'Keep what you wrote?',
     message: `${describeRefusals(refusals)}. You wrote:\n\n${text}`,
-    action: label,
-    kind: 'solid',
-    cancelLabel: 'Discard',
+    choices: [
+      { label: 'Copy the text', value: 'copy', kind: 'solid' },
+      { label: 'Discard it', value: 'discard', kind: 'plainDanger' },
+    ],
+    cancelLabel: 'Later',
   });
-  if (!wantsText) return;
-  await ShareService.shareText(text);
-  if (confirmation) showToast(confirmation);
+  if (choice !== 'copy') return choice === 'discard';
+  const isCopied = await copyText(text);
+  showToast(isCopied ? 'Copied' : 'Couldn’t copy it. You’ll be asked again.');
+  return isCopied;
 }
 
 export const showRefusals = sharingRuns(async () => {
   const memberId = currentMemberId();
   if (!memberId || AppState.currentState === 'background') return;
   const refusals = await updateUnseen(memberId, (list) => list);
-  if (refusals.length === 0 || memberId !== currentMemberId()) return;
-  await show(refusals).then(
-    () => updateUnseen(memberId, (list) => list.slice(refusals.length)),
-    () => showToast('Couldn’t share the text. It will be offered again.'),
-  );
+  if (refusals.length === 0) return;
+  await whenToastIsFree();
+  if (memberId === currentMemberId() && (await show(refusals))) {
+    await updateUnseen(memberId, (list) => list.slice(refusals.length));
+  }
 });
 
 export async function keepRefusals(memberId, refusals) {

@@ -26,16 +26,17 @@ export async function openAccountData({ today, ...outside }) {
   const holdTimers = new Map();
 
   function onChange(targets) {
-    views.forget(targets);
+    views.renew(targets);
     listeners.onChange({ ofFavorites: targets?.some(isFavoriteTarget) ?? true });
   }
 
-  function onStall(stalled) {
-    if (stalled === status.stalled) return;
-    status.stalled = stalled;
-    onChange([]);
+  function setStatus(name, value) {
+    if (status[name] === value) return;
+    status[name] = value;
+    listeners.onChange({ ofFavorites: name === 'failed' });
   }
 
+  const onStall = (stalled) => setStatus('stalled', stalled);
   const { onDiskFailure, onItemsEdited, onRefused } = listeners;
   const descriptions = createDescriptions({ folder, onRead: () => onChange() });
   const replica = createReplica({ stored, folder, descriptions, onChange });
@@ -65,7 +66,7 @@ export async function openAccountData({ today, ...outside }) {
       descriptions.add(item);
       descriptions.store();
     }
-    views.forget([target]);
+    views.renew([target]);
     listeners.onChange({ ofFavorites: isFavoriteTarget(target) && !typingMs });
     endHold(target);
     if (holdMs) holdTimers.set(target, setTimeout(release, holdMs, target));
@@ -73,9 +74,10 @@ export async function openAccountData({ today, ...outside }) {
   }
 
   const refresh = sharingRuns(async () => {
-    const before = [status.failed, replica.isComplete()].join();
-    status.failed = !(await sync.fetchDifference().catch(() => false));
-    listeners.onChange({ ofFavorites: before !== [status.failed, replica.isComplete()].join() });
+    const wasComplete = replica.isComplete();
+    setStatus('failed', false);
+    setStatus('failed', !(await sync.fetchDifference().catch(() => false)));
+    if (replica.isComplete() !== wasComplete) listeners.onChange({ ofFavorites: true });
     return !status.failed;
   });
 

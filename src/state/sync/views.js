@@ -7,10 +7,13 @@ const withChange = (target, change) => ({ ...target, ...KINDS[change.kind].patch
 /** Each view is the same object until its target changes, so a tap redraws only what it touched. */
 export function createViews({ outbox, replica, descriptions }) {
   const views = new Map();
-  const remembered = (target, build) => {
+  // Every favorite by id. It is built when first asked for, and then kept up one change at a time.
+  let all = null;
+
+  function remembered(target, build) {
     if (!views.has(target)) views.set(target, build(outbox.entriesOf(target)));
     return views.get(target);
-  };
+  }
 
   const waitingItem = (id) => outbox.entriesOf(id).find(({ item }) => item)?.item;
   const waitingItems = () => outbox.targets().flatMap((id) => waitingItem(id) ?? []);
@@ -24,23 +27,23 @@ export function createViews({ outbox, replica, descriptions }) {
       return start && entries.reduce(withChange, start);
     });
 
+  const relist = (id) => (favorite(id) ? all.set(id, favorite(id)) : all.delete(id));
+
+  function allFavorites() {
+    if (!all) {
+      all = new Map();
+      replica.rows().forEach(({ item }) => relist(item.id));
+      waitingItems().forEach(({ id }) => relist(id));
+    }
+    return all;
+  }
+
   return {
-    favorite,
     waitingItems,
-
-    favorites() {
-      const items = [...replica.rows().map(({ item }) => item), ...waitingItems()];
-      return [...new Set(items.map(({ id }) => id))].flatMap((id) => favorite(id) ?? []);
-    },
-
-    countFavorites: () =>
-      outbox
-        .targets()
-        .filter(isFavoriteTarget)
-        .reduce(
-          (count, id) => count + Boolean(favorite(id)) - Boolean(replica.row(id)),
-          replica.size(),
-        ),
+    // The id can come from a link, and so be any text.
+    favorite: (id) => (id && isFavoriteTarget(id) ? favorite(id) : undefined),
+    favorites: () => [...allFavorites().values()],
+    countFavorites: () => allFavorites().size,
 
     profile: () =>
       remembered(
@@ -50,7 +53,14 @@ export function createViews({ outbox, replica, descriptions }) {
 
     waitingReads: () => outbox.entriesOf(NOTICES).map(({ value }) => value),
 
-    /** With no targets, forgets them all. */
-    forget: (targets) => (targets ? targets.forEach((each) => views.delete(each)) : views.clear()),
+    /** Takes the targets that changed; without any, all of them did. */
+    renew(targets) {
+      if (!targets) {
+        all = null;
+        return views.clear();
+      }
+      targets.forEach((target) => views.delete(target));
+      if (all) targets.filter(isFavoriteTarget).forEach(relist);
+    },
   };
 }

@@ -1,1 +1,0 @@
-export { openNotices as openAccountQueries } from '../notices/storedNotices';

@@ -1,1 +1,0 @@
-export { oneAtATime } from '../../domain/oneAtATime';
