@@ -6,8 +6,9 @@ import { createSyncService } from '../../services/supabase/SyncService';
 import { useDevice } from '../app/device';
 import { announceItems, onItemChanges } from '../app/itemChanges';
 import { whenQueriesRest } from '../app/queryClient';
-import { hideToast, showToast, useToast } from '../app/toast';
+import { hideToast, showToast } from '../app/toast';
 import { openAccountData } from '../sync/openAccountData';
+import { afterUndo } from './afterUndo';
 import { keepRefusals } from './refusals';
 
 /** Changes with `data`. `favoritesVersion` counts the changes that a list of favorites shows. */
@@ -21,9 +22,8 @@ const announce = ({ ofFavorites, ...rest }) =>
     favoritesVersion: favoritesVersion + Number(ofFavorites),
   }));
 
-function reportDiskFailure() {
-  // It comes again with the next change, and must not take the place of an Undo.
-  if (useToast.getState().toast?.action) return;
+async function reportDiskFailure() {
+  await afterUndo();
   showToast('Storage is full. Keep Foothold open until your changes are sent.');
 }
 

@@ -1,17 +1,8 @@
 // A member's changes that the server has not taken yet. Its promises are in docs/offline.md.
-import { sharingRuns } from '../../domain/oneAtATime.js';
-import { isText } from '../../domain/shapes.js';
-import { isShortItem } from '../../domain/storage/storedShapes.js';
 import { isRemoval, keyOf, KINDS, targetOf } from './changeKinds.js';
+import { createEntryWriter, readEntries } from './storedEntries.js';
 
 const NONE = [];
-
-const isEntry = (entry) =>
-  Object.hasOwn(KINDS, entry.kind) &&
-  isText(entry.id) &&
-  entry.value !== undefined &&
-  Number.isInteger(entry.order) &&
-  (!entry.item || isShortItem(entry.item));
 
 const cancelsOut = (entry) => !entry.sent && entry.value === entry.was;
 
@@ -23,12 +14,12 @@ function worthSending(entries) {
 
 /**
  * Holds one entry for each changed field: the change, its `order`, the value that the field `was`,
- * and whether it or a forerunner may have been `sent`. Each is one value in `folder`.
+ * and whether it or a forerunner may have been `sent`.
  */
 export function createOutbox({ stored, folder, onChange, onDiskFailure }) {
   const byTarget = new Map();
   const held = new Set();
-  const unstored = new Map();
+  const { plan, store } = createEntryWriter(folder, onDiskFailure);
   let count = 0;
   let lastOrder = 0;
 
@@ -39,8 +30,8 @@ export function createOutbox({ stored, folder, onChange, onDiskFailure }) {
   function setEntries(target, entries) {
     const before = entriesOf(target);
     const after = held.has(target) ? entries : worthSending(entries);
-    for (const entry of before) if (!after.includes(entry)) unstored.set(keyOf(entry), undefined);
-    for (const entry of after) if (!before.includes(entry)) unstored.set(keyOf(entry), entry);
+    for (const entry of before) if (!after.includes(entry)) plan(keyOf(entry), undefined);
+    for (const entry of after) if (!before.includes(entry)) plan(keyOf(entry), entry);
     count += after.length - before.length;
     if (after.length > 0) byTarget.set(target, after);
     else byTarget.delete(target);
@@ -56,22 +47,7 @@ export function createOutbox({ stored, folder, onChange, onDiskFailure }) {
     return [...targets];
   }
 
-  /** Resolves once the disk has every entry, or has failed. What failed goes with the next write. */
-  const store = sharingRuns(async () => {
-    const writes = [...unstored];
-    try {
-      if (writes.length > 0) await folder.write(Object.fromEntries(writes));
-      for (const [key, entry] of writes) if (unstored.get(key) === entry) unstored.delete(key);
-    } catch {
-      if (count > 0) onDiskFailure();
-    }
-  });
-
-  const restored = stored.names
-    .filter((name) => name.startsWith('queue/'))
-    .flatMap((name) => stored.get(name, isEntry) ?? [])
-    .sort((a, b) => a.order - b.order);
-  for (const entry of restored) {
+  for (const entry of readEntries(stored)) {
     byTarget.set(targetOf(entry), [...entriesOf(targetOf(entry)), entry]);
     lastOrder = entry.order;
     count += 1;

@@ -7,7 +7,8 @@ import { copyText } from '../../services/device/copyText';
 import { DiskService } from '../../services/device/DiskService';
 import { currentMemberId } from '../account/session';
 import { ask } from '../app/question';
-import { showToast, useToast } from '../app/toast';
+import { showToast } from '../app/toast';
+import { afterUndo } from './afterUndo';
 
 const READING_MS = 8000;
 
@@ -23,13 +24,6 @@ const updateUnseen = (memberId, update) =>
     unseen.set(memberId, after);
     if (after !== before) await disk.cache({ refusals: after.length > 0 ? after : undefined });
     return after;
-  });
-
-// A message must not take the place of an Undo.
-const whenToastIsFree = () =>
-  new Promise((resolve) => {
-    if (!useToast.getState().toast?.action) return resolve();
-    const stop = useToast.subscribe(({ toast }) => toast?.action || resolve(stop()));
   });
 
 /** Gives whether the member is done with them. Typed text goes only once copied or discarded. */
@@ -59,7 +53,7 @@ export const showRefusals = sharingRuns(async () => {
   if (!memberId || AppState.currentState === 'background') return;
   const refusals = await updateUnseen(memberId, (list) => list);
   if (refusals.length === 0) return;
-  await whenToastIsFree();
+  await afterUndo();
   if (memberId === currentMemberId() && (await show(refusals))) {
     await updateUnseen(memberId, (list) => list.slice(refusals.length));
   }

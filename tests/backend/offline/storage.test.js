@@ -123,9 +123,9 @@ describe('on a disk that takes nothing', () => {
     await phone.tap(open[0]);
   });
 
-  test('the member is warned, and the change still goes out', async () => {
-    expect(phone.diskWarnings).toBeGreaterThan(0);
+  test('the member is warned once, and the change still goes out', async () => {
     await phone.reconnect();
+    expect(phone.diskWarnings).toBe(1);
     expect(await savedIds(member)).toEqual([open[0].id]);
   });
 

@@ -1,6 +1,6 @@
-import { createMember, insertItems } from '../support/backend.js';
-import { expect, test } from '../support/flowTest.js';
-import { archive, favoriteIds, inDays, remove, revokeSessions } from '../support/records.js';
+import { createMember, insertItems } from '../../support/backend.js';
+import { expect, test } from '../../support/flowTest.js';
+import { archive, favoriteIds, inDays, remove, revokeSessions } from '../../support/records.js';
 
 const WRITE = 'apply_changes';
 let member, camp, grant, prize;
