@@ -12,7 +12,10 @@ export class MemoryStorage {
   multiRemove = async (keys) => keys.forEach((key) => this.values.delete(key));
 
   multiSet = async (pairs) => {
-    if (this.capacity < Infinity && this.size(new Map([...this.values, ...pairs])) > this.capacity) {
+    if (
+      this.capacity < Infinity &&
+      this.size(new Map([...this.values, ...pairs])) > this.capacity
+    ) {
       throw new Error('The disk is full.');
     }
     pairs.forEach(([key, text]) => this.values.set(key, text));

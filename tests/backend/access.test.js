@@ -233,7 +233,9 @@ describe('a note and a checklist', () => {
   beforeAll(async () => {
     item = await insertItem();
     const work = { note: SECRET, steps: [{ id: 'a', text: SECRET, done: false }] };
-    await dataOf(people.owner.client.from('favorites').insert({ opportunity_id: item.id, ...work }));
+    await dataOf(
+      people.owner.client.from('favorites').insert({ opportunity_id: item.id, ...work }),
+    );
     for (const role of ['other', 'editor']) await favorite(people[role], item);
   });
 

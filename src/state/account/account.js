@@ -8,6 +8,7 @@ import { ProfileService } from '../../services/supabase/ProfileService';
 import { useFeedFilters } from '../app/filters';
 import { queryClient } from '../app/queryClient';
 import { hideToast, showError } from '../app/toast';
+import { openAlarms } from '../notices/alerts/alarms';
 import { openAlertsSetup } from '../notices/alerts/alertsSetup';
 import { leavePush, syncPush } from '../notices/alerts/push';
 import { openNotices } from '../notices/storedNotices';
@@ -34,7 +35,7 @@ async function switchTo(member) {
     }
     useSession.setState({ member: null });
     await Promise.all(closers.splice(0).map((close) => close()));
-    const openers = member ? [openMemberData, openNotices, openAlertsSetup] : [];
+    const openers = member ? [openMemberData, openNotices, openAlertsSetup, openAlarms] : [];
     closers = await Promise.all(openers.map((open) => open(member.id)));
   }
   useSession.setState({ member, refused: false });

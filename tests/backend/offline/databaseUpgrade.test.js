@@ -18,7 +18,9 @@ const runFile = (file) => runSql(old, readFileSync(file, 'utf8'));
 
 const isReleased = (file) => file.startsWith('20270107');
 // pg_cron can be installed only in a server's main database.
-const migrations = readdirSync('supabase/migrations').filter((file) => !file.endsWith('_schedule.sql'));
+const migrations = readdirSync('supabase/migrations').filter(
+  (file) => !file.endsWith('_schedule.sql'),
+);
 
 async function migrate(files) {
   for (const file of files) await runFile(`supabase/migrations/${file}`);
@@ -80,7 +82,11 @@ test('what waited on a phone is taken, from the old app and from the new', async
     callAs(READER, `${name}($1, $2, $3)`, [READER, JSON.stringify(changes), version]);
 
   const removal = { id: first.id, saved: false };
-  expect(await send('apply_favorite_changes', [removal], 7)).toEqual({ applied: true, version: 8, dropped: [] });
+  expect(await send('apply_favorite_changes', [removal], 7)).toEqual({
+    applied: true,
+    version: 8,
+    dropped: [],
+  });
   const unread = await callAs(READER, 'unread_notice_count()');
   const mark = { kind: 'read', id: 'mark', value: { opportunityId: second.id, kind: 'new_item' } };
   expect(await send('apply_changes', [mark], 8)).toMatchObject({ applied: true, refused: [] });

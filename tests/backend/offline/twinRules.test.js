@@ -32,7 +32,11 @@ test.each([
   ['a title', ITEM_LIMITS.title, (size) => insertItem({ title: text(size) })],
   ['a description', ITEM_LIMITS.description, (size) => insertItem({ description: text(size) })],
   ['an organizer', ITEM_LIMITS.organizer, (size) => insertItem({ organizer: text(size) })],
-  ['a label', ITEM_LIMITS.linkLabel, (size) => insertItem({ links: [aLink({ label: text(size) })] })],
+  [
+    'a label',
+    ITEM_LIMITS.linkLabel,
+    (size) => insertItem({ links: [aLink({ label: text(size) })] }),
+  ],
   [
     'a link',
     URL_LIMIT,
@@ -82,7 +86,9 @@ test('favorites have the same buckets and the same order on both sides', async (
   );
   await addFavorites(reader, items);
 
-  const rows = await sql('select id, bucket from private.stamped_favorites where user_id = $1', [reader.id]);
+  const rows = await sql('select id, bucket from private.stamped_favorites where user_id = $1', [
+    reader.id,
+  ]);
   expect(rows.map(({ bucket }) => bucket)).toEqual(idsOf(rows).map(bucketOf));
 
   const page = (skip) => dataOf(reader.client.rpc('compare_account', { p_sums: [], p_skip: skip }));
@@ -121,7 +127,9 @@ test('in a batch, each malformed change is refused alone', async () => {
   const reply = await dataOf(
     member.client.rpc('apply_changes', { p_member: member.id, p_changes: changes, p_version: 0 }),
   );
-  expect(reply.refused).toEqual(times(changes.length - 1, (index) => ({ index, reason: 'invalid' })));
+  expect(reply.refused).toEqual(
+    times(changes.length - 1, (index) => ({ index, reason: 'invalid' })),
+  );
   expect(reply).toMatchObject({ favorites: [{ stage: 'applied' }], profile: { isEditor: false } });
 });
 

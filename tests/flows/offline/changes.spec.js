@@ -21,7 +21,7 @@ test('a switch whose reply is lost shows what the server has', async ({ app }) =
   await expect(app.toggle('Deadline reminders')).not.toBeChecked();
 });
 
-test('a notice read offline is still read after signing out and in', async ({ app, page }) => {
+test('a notice read offline is still read after signing out and in', async ({ app }) => {
   const [member, item] = [await createMember(), await insertItem({ deadline: inDays(-1) })];
   await addNotices(member, [item]);
   await app.signIn(member, 'Notifications');
