@@ -1,6 +1,17 @@
+import { useIsFocused } from '@react-navigation/native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { ErrorBoundary } from '../components/ui/feedback/ErrorBoundary';
+import { Covered } from '../hooks/useCovered';
 import { ErrorScreen } from '../screens/ErrorScreen';
-import { HiddenWhenCovered } from './HiddenWhenCovered';
+
+function HiddenWhenCovered({ children }) {
+  const covered = !useIsFocused();
+  return (
+    <Covered value={covered}>
+      <View style={[styles.screen, covered && styles.covered]}>{children}</View>
+    </Covered>
+  );
+}
 
 /** Around every screen: one that throws takes down only itself. */
 export function screenLayout({ navigation, children }) {
@@ -16,3 +27,9 @@ export function screenLayout({ navigation, children }) {
     </HiddenWhenCovered>
   );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  // It keeps its layout and place, but leaves the tab order. On phones the navigators see to that.
+  covered: Platform.select({ web: { visibility: 'hidden' }, default: {} }),
+});

@@ -58,7 +58,7 @@ test('a guest’s heart leads through Sign in to Favorites', async () => {
   await press('Sign in');
   await screen.findByRole('button', { name: 'Remove Math Camp from favorites' });
   await openTab('Favorites');
-  await sees('Next deadline');
+  await sees('To do');
   await waitFor(async () => expect(await favoriteIds(editor)).toEqual([item.id]));
 });
 

@@ -94,6 +94,19 @@ export class AppPage {
     return readFile(await file.path(), 'utf8');
   }
 
+  /** Makes the Feed throw while it draws, by breaking for a moment the tag that marks found words. */
+  async crashFeed() {
+    await expect(this.titles().first()).toBeVisible();
+    const mend = await this.page.evaluateHandle(() => {
+      const create = document.createElement.bind(document);
+      document.createElement = (tag) => create(tag === 'span' ? 'no such tag' : tag);
+      return () => delete document.createElement;
+    });
+    await this.search('camp');
+    await this.sees('Something went wrong');
+    await mend.evaluate((restore) => restore());
+  }
+
   async goOffline() {
     await this.page.context().setOffline(true);
     await this.sees('Offline');

@@ -17,12 +17,9 @@ takeTours({
     await app.page.goto(unsetSite.url);
     await app.sees('EXPO_PUBLIC_SUPABASE_URL');
     await visit('setup');
-    const [item] = await insertItems([{}]);
-    await app.intercept('feed_page', async (route) =>
-      route.fulfill({ response: await route.fetch(), json: [{ ...item, category: 'unheard of' }] }),
-    );
+    await insertItems([{}]);
     await app.open();
-    await app.sees('Something went wrong');
+    await app.crashFeed();
     await visit('crash');
     expect(errors.splice(0)).not.toEqual([]);
   },

@@ -6,7 +6,7 @@ import { themedStyles, useColors } from '../theming';
 import { Touchable } from './Touchable';
 
 /** A pill inside a thumb-sized target. Its row or group says what kind of control it is. */
-export function Chip({ label, icon, tone = 'neutral', count, selected, ...props }) {
+export function Chip({ label, icon, tone = 'neutral', count, selected, columns, ...props }) {
   const styles = useStyles();
   const { tones } = useColors();
   const color = selected ? tones.accent.text : 'secondary';
@@ -14,9 +14,9 @@ export function Chip({ label, icon, tone = 'neutral', count, selected, ...props 
     <Touchable
       label={count === undefined ? label : `${label} ${count}`}
       {...props}
-      style={styles.target}
+      style={[styles.target, columns && { minWidth: `${100 / columns}%`, paddingHorizontal: 3 }]}
     >
-      <View style={[styles.chip, selected && styles.selected]}>
+      <View style={[styles.chip, columns && styles.inGrid, selected && styles.selected]}>
         {icon && <Icon name={icon} size={14} color={tones[selected ? 'accent' : tone].text} />}
         <Text variant="captionStrong" color={color} style={styles.label}>
           {label}
@@ -50,5 +50,6 @@ const useStyles = themedStyles((colors) => ({
     boxShadow: `inset 0 0 0 1px ${colors.accent}`,
     backgroundColor: colors.tones.accent.tint,
   },
+  inGrid: { paddingHorizontal: 4 },
   label: { flexShrink: 1 },
 }));

@@ -14,5 +14,5 @@ export function ListCell({ onLayout, index, ...props }) {
       report.current = null;
     };
   }, [onLayout]);
-  return <View {...props} onLayout={(event) => report.current?.(event)} />;
+  return <View {...props} dataSet={{ row: index }} onLayout={(event) => report.current?.(event)} />;
 }

@@ -12,6 +12,7 @@ import { Banner } from '../feedback/Banner';
 import { Skeleton } from '../feedback/Skeleton';
 import { LoadFailure, StateMessage } from '../feedback/StateMessage';
 import { ListCell } from './ListCell';
+import { listKeys } from './listKeys';
 import { useReportScroll } from './scrolledState';
 import { useKeptPlace } from './useKeptPlace';
 
@@ -94,6 +95,7 @@ export function ListView({
 
   return (
     <FlashList
+      {...listKeys}
       ref={scroller}
       data={rows}
       keyExtractor={keyOf}

@@ -1,18 +1,33 @@
+import { useEffect, useState } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radius, size, space } from '../../../config/theme';
+import { duration, radius, size, space } from '../../../config/theme';
+import { useCovered } from '../../../hooks/useCovered';
 import { useWide } from '../../../hooks/useWide';
 import { Entrance } from '../content/Entrance';
 import { Text } from '../content/Text';
 import { Button } from '../controls/Button';
 import { themedStyles } from '../theming';
 
+/** False at first, so that the second tap of a double tap neither confirms unread nor dismisses. */
+function useSettled() {
+  const [settled, setSettled] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(true), duration.slow);
+    return () => clearTimeout(timer);
+  }, []);
+  return settled;
+}
+
 /** A bottom sheet on a phone, a dialog on a wide screen. Without `onClose` it cannot be dismissed. */
 export function Dialog({ title, message, cancelLabel = 'Cancel', onClose, children }) {
   const styles = useStyles();
   const wide = useWide();
   const insets = useSafeAreaInsets();
+  const settled = useSettled();
   const handleClose = () => onClose?.();
+  // A modal would lie over the screen in front too, such as Sign in after a session's end.
+  if (useCovered()) return null;
   return (
     <Modal
       transparent
@@ -56,6 +71,7 @@ export function Dialog({ title, message, cancelLabel = 'Cancel', onClose, childr
             {onClose && <Button kind="plain" label={cancelLabel} onPress={handleClose} />}
           </ScrollView>
         </Entrance>
+        {!settled && <View collapsable={false} style={StyleSheet.absoluteFill} />}
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -1,0 +1,2 @@
+/** A tablet's system moves the focus by what it sees. */
+export const listKeys = {};
