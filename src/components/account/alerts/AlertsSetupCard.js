@@ -69,6 +69,6 @@ export function AlertsSetupCard() {
 }
 
 const styles = StyleSheet.create({
-  card: { marginBottom: space.row, paddingVertical: space.row },
+  card: { marginBottom: space.row, padding: space.row },
   dismiss: { marginRight: -10 },
 });

@@ -7,7 +7,7 @@ import { syncAlarmsIfStale, useAlarms } from '../../../state/notices/alerts/alar
 import { IconTile } from '../../ui/content/IconTile';
 import { Fill, Row } from '../../ui/content/Row';
 import { Text } from '../../ui/content/Text';
-import { Button } from '../../ui/controls/Button';
+import { Banner } from '../../ui/feedback/Banner';
 import { useAlarmObstacle } from './useAlarmObstacle';
 
 function describe(next, obstacle, fullAfter) {
@@ -33,6 +33,10 @@ function Reminder({ favorite, profile }) {
   const obstacle = useAlarmObstacle(profile);
   const next = findNextReminder(favorite, profile, clock);
   const { title, detail, remedy, isSet } = describe(next, obstacle, fullAfter);
+  if (remedy)
+    return (
+      <Banner icon="alertsOff" title={title} message={detail} action={remedy} tone="neutral" />
+    );
   return (
     <Row>
       <IconTile icon={isSet ? 'reminder' : 'alertsOff'} tone={isSet ? 'accent' : 'neutral'} />
@@ -42,7 +46,6 @@ function Reminder({ favorite, profile }) {
           {detail}
         </Text>
       </Fill>
-      {remedy && <Button small kind="tinted" {...remedy} />}
     </Row>
   );
 }

@@ -18,7 +18,8 @@ export function useAlarmObstacle({ pushEnabled, deadlineReminders }) {
     );
   if (permission === 'denied' || blocked)
     return obstacle('System settings block it.', 'Open settings', openSystemSettings);
-  if (permission !== 'granted') return obstacle('It needs your permission.', 'Allow', allowAlerts);
+  if (permission !== 'granted')
+    return obstacle('It needs your permission.', 'Allow reminders', allowAlerts);
   if (needsSync) return obstacle('Your favorites have to sync first.', 'Sync', syncAccount);
   return failed ? obstacle('This phone couldn’t set it.', 'Try again', syncAlarms) : null;
 }

@@ -72,8 +72,7 @@ export function syncAlarmsIfStale() {
 }
 
 /** Takes away a former member's alarms, and whatever is on show. Needs no connection. */
-export const clearAlarms = () =>
-  report(() => follow(() => []).finally(() => PushGateway.dismissAll()));
+const clearAlarms = () => report(() => follow(() => []).finally(() => PushGateway.dismissAll()));
 
 /** An account's opener. Planning waits for `watchAlerts`, so that the start does not. */
 export const openAlarms = async () => clearAlarms;

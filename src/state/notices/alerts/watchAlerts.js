@@ -5,7 +5,7 @@ import { onProfileChange } from '../../account/profile';
 import { useSession } from '../../account/session';
 import { useDevice } from '../../app/device';
 import { onFavoritesChange } from '../../favorites/favorites';
-import { clearAlarms, syncAlarms } from './alarms';
+import { syncAlarms } from './alarms';
 import { handleAlert } from './handleAlert';
 import { offerAlarms } from './offerAlarms';
 import { usePermission } from './permission';
@@ -26,10 +26,7 @@ export function watchAlerts({ openItem, openTab }) {
     ...[onFavoritesChange, onProfileChange].flatMap((on) => [on(replan), on(offer)]),
     usePermission.subscribe(replan),
     useDevice.subscribe(replan),
-    useSession.subscribe(({ member }, before) => {
-      if (before.member && member?.id !== before.member.id) clearAlarms();
-      replan();
-    }),
+    useSession.subscribe(replan),
     PushGateway.onReceive((alert) => handleAlert(alert, { openItem, openTab })),
     PushGateway.onTokenChange(replaceToken),
     () => appState.remove(),
