@@ -3,18 +3,19 @@ import { create } from 'zustand';
 import { isAlarmRecord, momentOf, readClock, recordAlarms } from '../../../domain/alarms/clock';
 import { MAX_ALARMS, planAlarms, wantsAlarms } from '../../../domain/alarms/plan';
 import { describeAlarm } from '../../../domain/alarms/wording';
+import { oneAtATime } from '../../../domain/oneAtATime';
 import { AlarmService } from '../../../services/device/alerts/AlarmService';
 import { PushGateway } from '../../../services/device/alerts/PushGateway';
 import { DiskService } from '../../../services/device/DiskService';
 import { readProfile } from '../../account/profile';
 import { currentMemberId } from '../../account/session';
-import { oneAtATime } from '../../../domain/oneAtATime';
 import { readFavoriteList } from '../../favorites/favorites';
 import { refreshPermission, usePermission } from './permission';
 
 /**
  * `clock` is the latest plan's. `fullAfter` is its last day, when the phone has room for no more.
- * `blocked` means that Android's settings silence the reminders alone.
+ * `needsSync` means that the device lacks what a plan is made from, and `blocked` that Android's
+ * settings silence the reminders alone.
  */
 export const useAlarms = create(() => ({
   clock: null,
@@ -29,7 +30,9 @@ const inOrder = oneAtATime();
 const withMessage = (alarm) => ({ ...alarm, message: { kind: 'alarm', ...describeAlarm(alarm) } });
 
 function planForMember(clock) {
-  if (!currentMemberId() || usePermission.getState() !== 'granted') return [];
+  if (!currentMemberId()) return [];
+  const permission = usePermission.getState();
+  if (permission !== 'granted') return permission ? [] : null;
   const settings = readProfile();
   const { favorites, loaded } = readFavoriteList();
   // A list that gave way to a full disk must not take its alarms with it.

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
-import { PushGateway } from '../../../services/device/alerts/PushGateway';
 import { oneAtATime } from '../../../domain/oneAtATime';
+import { PushGateway } from '../../../services/device/alerts/PushGateway';
 import { showToast } from '../../app/toast';
 
 /** 'granted', 'denied', 'undetermined' or 'unavailable'; null until the system has said. */

@@ -1,12 +1,12 @@
 // The two ways in which news reaches a closed app: this device's push token, and the background task.
 import { create } from 'zustand';
+import { oneAtATime } from '../../../domain/oneAtATime';
 import { isText, shaped } from '../../../domain/shapes';
 import { BackgroundService } from '../../../services/device/alerts/BackgroundService';
 import { PushGateway } from '../../../services/device/alerts/PushGateway';
 import { DiskService } from '../../../services/device/DiskService';
 import { DeviceTokenService } from '../../../services/supabase/DeviceTokenService';
 import { currentMemberId } from '../../account/session';
-import { oneAtATime } from '../../../domain/oneAtATime';
 import { refreshPermission } from './permission';
 
 export const usePush = create(() => ({ token: null, platform: null, runsInBackground: false }));

@@ -1,6 +1,7 @@
 import { isQuietHour } from '../../../domain/alarms/clock';
 import { localToday } from '../../../domain/dates';
 import { noticeAlert } from '../../../domain/notices/noticeAlert';
+import { oneAtATime } from '../../../domain/oneAtATime';
 import { isText } from '../../../domain/shapes';
 import { AlarmService } from '../../../services/device/alerts/AlarmService';
 import { DiskService } from '../../../services/device/DiskService';
@@ -9,7 +10,6 @@ import { NoticeService } from '../../../services/supabase/NoticeService';
 import { readProfile } from '../../account/profile';
 import { currentMemberId } from '../../account/session';
 import { restoreDevice } from '../../app/lifecycle';
-import { oneAtATime } from '../../../domain/oneAtATime';
 import { syncAccount } from '../../outbox/accountData';
 import { syncAlarms } from './alarms';
 import { refreshPermission } from './permission';
