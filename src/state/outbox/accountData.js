@@ -2,7 +2,7 @@
 import { create } from 'zustand';
 import { DiskService } from '../../services/device/DiskService';
 import { callAsMember } from '../../services/supabase/connection/api';
-import { createSyncService } from '../../services/supabase/SyncService';
+import { createAccountDataService } from '../../services/supabase/AccountDataService';
 import { useDevice } from '../app/device';
 import { announceItems, onItemChanges } from '../app/itemChanges';
 import { whenQueriesRest } from '../app/queryClient';
@@ -32,7 +32,7 @@ export async function openMemberData(memberId) {
     folder: DiskService.account(memberId),
     today: () => useDevice.getState().today,
     server: {
-      ...createSyncService(memberId, (...call) => callAsMember(...call)),
+      ...createAccountDataService(memberId, (...call) => callAsMember(...call)),
       isReachable: () => useDevice.getState().online,
       whenIdle: () => whenQueriesRest(),
     },

@@ -4,7 +4,7 @@ import { setImmediate } from 'node:timers/promises';
 import { MemoryStorage } from '../../../scripts/lib/memoryStorage.js';
 import { createDisk } from '../../../src/services/device/createDisk.js';
 import { dataApiError } from '../../../src/services/supabase/connection/failedReplies.js';
-import { createSyncService } from '../../../src/services/supabase/SyncService.js';
+import { createAccountDataService } from '../../../src/services/supabase/AccountDataService.js';
 import { openAccountData } from '../../../src/state/sync/openAccountData.js';
 import { today } from '../helpers.js';
 
@@ -106,7 +106,7 @@ export class Phone {
       folder: this.disk.account(member.id),
       today: () => today,
       server: {
-        ...createSyncService(member.id, call),
+        ...createAccountDataService(member.id, call),
         isReachable: () => this.online,
         whenIdle: async () => {},
       },

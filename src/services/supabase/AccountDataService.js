@@ -34,8 +34,8 @@ const isAppliedBatch = shaped({
   favorites: listOf((row) => isProgress(row) && hasNotes(row) && isText(row.id)),
 });
 
-/** The three calls that keep a member's data in step. `call` is `callAsMember`, or a script's twin. */
-export function createSyncService(memberId, call) {
+/** The three calls that keep a member's data in step. `call` works as `callAsMember` does. */
+export function createAccountDataService(memberId, call) {
   const rpc = (name, args, expect) =>
     call(memberId, (client) => client.rpc(name, args), { expect });
   return {
