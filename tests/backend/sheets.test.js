@@ -153,6 +153,12 @@ describe('an update', () => {
     ]);
   });
 
+  test('can end a rolling item before the day that it was published', async () => {
+    const { id, title } = await insertItem({ rolling: true, deadline: null });
+    const rows = await plan(oneRow({ 'Foothold id': id, Title: title, End: inDays(-30) }));
+    expect((await store(rows)).updated).toMatchObject([{ startDate: null, endDate: inDays(-30) }]);
+  });
+
   test('that would end before the stored start is left out', async () => {
     const { id, title } = await insertItem({ startDate: inDays(40) });
     const rows = await plan(oneRow({ 'Foothold id': id, Title: title, End: inDays(30) }));

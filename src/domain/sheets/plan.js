@@ -53,7 +53,7 @@ function planDraft(row, alike, today) {
     twin && `Likely a duplicate: it has the same link as ${twin}`,
     lacks.length > 0 && describeLacks(lacks),
   ].filter(Boolean);
-  return { number, action: 'add', item, problems, id, firstLinks, isReady: lacks.length === 0 };
+  return { number, action: 'add', item, problems, id, firstLinks, isReady: problems.length === 0 };
 }
 
 function planUpdate(row, { item: stored, savers }, today) {

@@ -2,8 +2,8 @@ import { formatCount, plural } from '../text.js';
 
 const GROUPS = {
   All: () => true,
-  Ready: (row) => row.action === 'add' && row.problems.length === 0,
-  'To check': (row) => row.action === 'add' && row.problems.length > 0,
+  Ready: (row) => row.isReady,
+  'To check': (row) => row.action === 'add' && !row.isReady,
   Changed: (row) => row.action === 'update',
   'Already here': (row) => row.action === 'same',
   'Left out': (row) => row.action === 'skip',

@@ -5,6 +5,7 @@ import { SheetReview } from '../../components/editor/import/SheetReview';
 import { SheetSource } from '../../components/editor/import/SheetSource';
 import { BackBar } from '../../components/ui/layout/BackBar';
 import { Screen } from '../../components/ui/layout/Screen';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSheet } from '../../state/editor/import/useSheet';
 import { useStoring } from '../../state/editor/import/useStoring';
 
@@ -13,6 +14,7 @@ function Import({ memberId, onAnother }) {
   const { sheet } = source;
   const { storing, start, resume } = useStoring(memberId);
   const isReviewing = Boolean(sheet) && !storing;
+  useLeaveGuard(isReviewing && Boolean(sheet.isAdjusted));
   return (
     <Screen wide={isReviewing}>
       <BackBar title="Import" />

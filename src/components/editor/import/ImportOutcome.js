@@ -6,17 +6,20 @@ import { Button } from '../../ui/controls/Button';
 import { StateMessage } from '../../ui/feedback/StateMessage';
 import { BottomBar } from '../../ui/layout/BottomBar';
 import { ListView } from '../../ui/layout/ListView';
-import { PlannedRow } from './PlannedRow';
-import { listOfRows } from './PreviewList';
+import { PlannedRow, toListRow } from './PlannedRow';
 import { Working } from './Working';
 
 const renderRow = ({ row }) => <PlannedRow row={row} />;
 
 function describeNextStep(added, ready) {
   if (added === 0) return 'There are no new drafts to publish.';
-  if (ready === 0) return 'Each draft says what it needs before it can be published.';
-  const rest = ready < added ? ' The others say what they need.' : '';
-  return `${plural(ready, 'is', 'are')} ready to publish.${rest} Members see nothing until you do.`;
+  if (ready === 0) return 'Members see none of them until you publish.';
+  return `${plural(ready, 'is', 'are')} ready to publish. Members see nothing until you do.`;
+}
+
+function section(rows, what) {
+  const heading = { id: what, heading: `${plural(rows.length, 'row')} ${what}` };
+  return rows.length > 0 ? [heading, ...rows.map(toListRow)] : [];
 }
 
 function Finished({ outcome, skipped, onAnother }) {
@@ -24,12 +27,13 @@ function Finished({ outcome, skipped, onAnother }) {
   const { added, updated, refused } = outcome;
   const readyIds = added.filter(({ isReady }) => isReady).map(({ id }) => id);
   const list = useMemo(() => {
-    const { rows, ...rest } = listOfRows(
-      [...skipped, ...refused].sort((a, b) => a.number - b.number),
-    );
-    const heading = { id: 'heading', heading: `${plural(rows.length, 'row')} left out` };
-    return { ...rest, rows: rows.length > 0 ? [heading, ...rows] : [] };
-  }, [skipped, refused]);
+    const leftOut = [...skipped, ...refused].sort((a, b) => a.number - b.number);
+    const toCheck = added.filter(({ isReady }) => !isReady);
+    return {
+      loaded: true,
+      rows: [...section(leftOut, 'left out'), ...section(toCheck, 'to check')],
+    };
+  }, [skipped, refused, added]);
 
   function handleFinish() {
     if (added.length > 0) showDraftsToPublish(readyIds);
@@ -41,7 +45,7 @@ function Finished({ outcome, skipped, onAnother }) {
     updated.length > 0 && `${plural(updated.length, 'item')} updated`,
   ].filter(Boolean);
   const wording = {
-    ...(results.length > 0 ? { icon: 'done', tone: 'success' } : { icon: 'info', tone: 'neutral' }),
+    ...(results.length > 0 ? { icon: 'tick', tone: 'success' } : { icon: 'info', tone: 'neutral' }),
     title: listInWords(results) || 'Nothing was imported',
     message: describeNextStep(added.length, readyIds.length),
     action: {

@@ -11,6 +11,14 @@ import { useColors } from '../../ui/theming';
 
 const OUTCOMES = { add: 'New draft', update: 'Changed', same: 'Already here', skip: 'Left out' };
 
+const SHORT_VALUE = 40;
+
+/** A planned row as ListView takes it. */
+export const toListRow = (row) => ({ id: String(row.number), row });
+
+const describeChange = ({ label, from, to }, whole) =>
+  from && (whole || from.length <= SHORT_VALUE) ? `${label}: ${from} → ${to}` : `${label} → ${to}`;
+
 function Remark({ icon, tone, lines, children }) {
   const { text } = useColors().tones[tone];
   return (
@@ -33,9 +41,9 @@ export function RowRemarks({ row, whole }) {
       <Text variant="captionStrong" color="secondary">
         {`Row ${row.number} · ${OUTCOMES[row.action]}`}
       </Text>
-      {row.changes?.map(({ label, from, to }) => (
-        <Remark key={label} icon="moved" tone="accent" lines={whole ? undefined : 3}>
-          {`${label}: ${from || 'none'} → ${to}`}
+      {row.changes?.map((change) => (
+        <Remark key={change.label} icon="moved" tone="accent" lines={whole ? undefined : 3}>
+          {describeChange(change, whole)}
         </Remark>
       ))}
       {row.changes && (
@@ -73,6 +81,7 @@ export const PlannedRow = memo(function PlannedRow({ row, ticked, onTick, onOpen
       onPress={onOpen && (() => onOpen(row))}
       footer={<RowRemarks row={row} />}
       corner={
+        onTick &&
         verb && (
           <Checkbox
             hideLabel

@@ -8,13 +8,7 @@ import { ItemDetails } from '../../item/detail/ItemDetails';
 import { ChipRow } from '../../ui/controls/ChipRow';
 import { ListView } from '../../ui/layout/ListView';
 import { Dialog } from '../../ui/overlays/Dialog';
-import { PlannedRow, RowRemarks } from './PlannedRow';
-
-/** Planned rows in the shape that ListView takes. */
-export const listOfRows = (rows) => ({
-  loaded: true,
-  rows: rows.map((row) => ({ id: String(row.number), row })),
-});
+import { PlannedRow, RowRemarks, toListRow } from './PlannedRow';
 
 function AllUpdates({ rows, ticks, onTick }) {
   const count = rows.filter((row) => isTicked(row, ticks)).length;
@@ -40,7 +34,7 @@ export function PreviewList({ rows, ticks, onTick, header }) {
   const [opened, setOpened] = useState(null);
   const groups = useMemo(() => groupRows(rows), [rows]);
   const shown = groups.find(({ label }) => label === filter) ?? groups[0];
-  const list = useMemo(() => listOfRows(shown.rows), [shown]);
+  const list = useMemo(() => ({ loaded: true, rows: shown.rows.map(toListRow) }), [shown]);
   const updates = shown.rows.filter(({ action }) => action === 'update');
 
   const renderRow = useCallback(

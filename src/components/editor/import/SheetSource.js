@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../../config/theme';
 import { LIMITS_IN_WORDS } from '../../../domain/sheets/limits';
@@ -11,8 +10,7 @@ import { Banner } from '../../ui/feedback/Banner';
 import { ScrollBody } from '../../ui/layout/ScrollBody';
 
 /** Where an import starts: a file, or pasted cells. */
-export function SheetSource({ opening, refusal, chooseFile, paste }) {
-  const [text, setText] = useState('');
+export function SheetSource({ opening, refusal, chooseFile, pasted, setPasted, readPasted }) {
   const footer = refusal && (
     <Banner role="alert" tone="danger" title="This can’t be imported" message={refusal} />
   );
@@ -46,16 +44,16 @@ export function SheetSource({ opening, refusal, chooseFile, paste }) {
           placeholder="Copy the rows with their header, and paste them here"
           autoCapitalize="none"
           autoCorrect={false}
-          value={text}
-          onChangeText={setText}
+          value={pasted}
+          onChangeText={setPasted}
           inputStyle={styles.cells}
         />
         <Button
           kind="tinted"
           label="Read these cells"
-          disabled={!text.trim()}
+          disabled={!pasted.trim()}
           busy={opening === 'paste'}
-          onPress={() => paste(text)}
+          onPress={readPasted}
         />
       </Card>
     </ScrollBody>

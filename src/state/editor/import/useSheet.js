@@ -13,6 +13,7 @@ const describeFailure = (error) =>
 /** The sheet that the editor has brought, as `{ name, tabs, tab, choices }`, and how to change it. */
 export function useSheet() {
   const [sheet, setSheet] = useState(null);
+  const [pasted, setPasted] = useState('');
   const [refusal, setRefusal] = useState(null);
   const refuse = (error) => setRefusal(describeFailure(error));
   const [opening, run] = useAction(refuse);
@@ -50,8 +51,11 @@ export function useSheet() {
     opening,
     chooseFile,
     readAs,
-    paste: (text) => open('paste', 'Pasted cells', () => openText(text)),
-    choose: (changes) => setSheet((now) => ({ ...now, choices: { ...now.choices, ...changes } })),
+    pasted,
+    setPasted,
+    readPasted: () => open('paste', 'Pasted cells', () => openText(pasted)),
+    choose: (changes) =>
+      setSheet((now) => ({ ...now, isAdjusted: true, choices: { ...now.choices, ...changes } })),
     close: () => setSheet(null),
   };
 }
