@@ -5,7 +5,7 @@ import { daysBetween } from '../src/domain/dates.js';
 
 const MOVE_DATES = `
   update opportunities
-  set start_date = start_date + days, end_date = end_date + days, deadline = deadline + days
+  set start_date = starts_on + days, end_date = end_date + days, deadline = deadline + days
   from jsonb_to_recordset($1) as move (id uuid, days integer)
   where opportunities.id = move.id and days <> 0`;
 

@@ -28,8 +28,9 @@ jest.mock('expo-file-system', () => ({
   },
 }));
 
-const press = async (name, role = 'button') =>
+async function press(name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
 
 afterAll(async () => {
   queryClient.clear();
