@@ -5,6 +5,11 @@ import { inDays } from '../support/records.js';
 
 const ended = () => ({ deadline: null, startDate: inDays(-9), endDate: inDays(-8) });
 
+const storedVisit = (page) =>
+  page.evaluate(
+    () => Object.entries(localStorage).find(([key]) => key.endsWith('/lastVisit'))?.[1],
+  );
+
 for (const connection of ['online', 'offline']) {
   test(`Related follows the title matches, or a compact "Nothing matches", ${connection}`, async ({
     app,
@@ -78,27 +83,53 @@ test('what came since the last visit is counted and marked, until the next', asy
   app,
   page,
 }) => {
-  const visitIsStored = async () =>
-    (await app.storedKeys()).some((key) => key.endsWith('lastVisit'));
   await insertItem({ title: 'Seen before' });
   // The device's own clock plays no part.
   await page.clock.install({ time: Date.now() + 2 * 60 * 60 * 1000 });
   await app.open();
   await app.sees('Seen before');
-  await expect.poll(visitIsStored).toBe(true);
+  await expect.poll(() => storedVisit(page)).toBeTruthy();
+  const firstVisit = await storedVisit(page);
   await expect(app.text('New')).toBeHidden();
 
   await insertItems([{ title: 'Fresh grant' }, { title: 'Fresh but over', ...ended() }]);
-  await Promise.all([page.waitForResponse(/count_new_items/), app.reload()]);
+  await app.reload();
   await expect(app.card('Fresh grant')).toContainText('New');
   await expect(app.text('New')).toHaveCount(1);
   await app.press('Newest, 1 new');
   await app.lists(['Fresh grant', 'Seen before']);
+  await expect.poll(() => storedVisit(page)).not.toBe(firstVisit);
 
   await app.reload();
   await app.sees('Fresh grant');
   await expect(app.button('Newest')).toBeVisible();
   await expect(app.text('New')).toBeHidden();
+});
+
+test('a return from the background is a new visit only after a while', async ({ app, page }) => {
+  const becomes = (value) =>
+    page.evaluate((state) => {
+      Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, value);
+  async function leaveFor(time) {
+    const before = await storedVisit(page);
+    await becomes('hidden');
+    await page.clock.fastForward(time);
+    await becomes('visible');
+    await expect.poll(() => storedVisit(page)).not.toBe(before);
+  }
+
+  await page.clock.install();
+  await app.open();
+  await expect.poll(() => storedVisit(page)).toBeTruthy();
+  await insertItem({ title: 'Fresh grant' });
+  await leaveFor('31:00');
+  await expect(app.card('Fresh grant')).toContainText('New');
+  await leaveFor('05:00');
+  await expect(app.card('Fresh grant')).toContainText('New');
+  await leaveFor('31:00');
+  await expect(app.card('Fresh grant')).not.toContainText('New');
 });
 
 test('an overlong search says so, keeps the text and asks nothing', async ({ app }) => {

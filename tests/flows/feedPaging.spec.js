@@ -46,7 +46,7 @@ test('reconnecting keeps the place deep in the cached feed, and drops what was w
   const items = await insertNumbered(60);
   await app.open();
   await app.scrollTo(app.text('Camp no. 159'));
-  const mend = await app.breakCalls();
+  const mend = await app.breakCalls('feed_page');
   await app.reload();
   await app.sees('Couldn’t refresh');
   await app.goOffline();
@@ -57,6 +57,21 @@ test('reconnecting keeps the place deep in the cached feed, and drops what was w
   await app.goOnline();
   await expect(app.text('Camp no. 158')).toBeHidden();
   await expect(app.text('Camp no. 157')).toBeInViewport();
+});
+
+test('while a page is awaited, an item cached from further down does not stand in for it', async ({
+  app,
+}) => {
+  await insertNumbered(25, (index) => index === 24 && { category: 'event' });
+  await app.open();
+  await app.sees('Camp no. 100');
+  await app.press('Event');
+  await app.sees('Camp no. 124');
+  await app.hangCalls('feed_page');
+  await app.press('All');
+  await app.scrollTo(app.page.getByRole('progressbar'));
+  await app.sees('Camp no. 119');
+  await expect(app.text('Camp no. 124')).toBeHidden();
 });
 
 test('paging goes on after a failed refresh @slow', async ({ app }) => {
@@ -79,8 +94,9 @@ test('back from Detail, the same item is in sight though many came above it', as
   await app.scrollTo(app.text('Camp no. 130'));
   await app.openCard('Camp no. 130');
   await insertNumbered(50, (index) => ({ title: `Sooner no. ${index}`, deadline: inDays(3) }));
-  await Promise.all([page.waitForResponse(/feed_page/), app.foreground()]);
-  await page.waitForResponse(/feed_page/);
+  const isLaterPage = (reply) =>
+    reply.url().includes('feed_page') && reply.request().postDataJSON()?.p_after_id;
+  await Promise.all([page.waitForResponse(isLaterPage), app.foreground()]);
   await app.press('Back');
   await app.settle();
   await expect(app.card('Camp no. 130')).toBeInViewport();

@@ -40,7 +40,7 @@ takeTours({
     await app.reload();
     await loading(app);
     await visit('feed-loading');
-    await app.breakCalls();
+    await app.breakCalls('feed_page');
     await app.reload();
     await app.sees('Retry');
     await visit('feed-error');

@@ -18,9 +18,11 @@ const newestFirst = (a, b) => compareText(b.publishedAt, a.publishedAt) || compa
 export const compareItems = (a, b) =>
   compareText(a.deadline ?? NO_DEADLINE, b.deadline ?? NO_DEADLINE) || newestFirst(a, b);
 
+export const isPastDeadline = ({ deadline }, today) => (deadline ?? NO_DEADLINE) < today;
+
 const VIEW_RULES = {
   closing: {
-    lists: (item, today) => (item.deadline ?? NO_DEADLINE) >= today,
+    lists: (item, today) => !isPastDeadline(item, today),
     compare: compareItems,
   },
   newest: {

@@ -1,11 +1,18 @@
 // Every published item seen lately, whatever view, chip or search brought it. The feed draws its
 // rows from here alone, so what one list learns shows in all. All of it is public, so it belongs
 // to the device and not to an account.
-import debounce from 'lodash.debounce';
 import { replaceEqualDeep } from '@tanstack/react-query';
+import debounce from 'lodash.debounce';
 import { create } from 'zustand';
 import { isInstant } from '../../domain/dates';
-import { missingFromPage, PAGE_SIZE, selectFeed, uniqueById, VIEWS } from '../../domain/feed/feed';
+import {
+  isPastDeadline,
+  missingFromPage,
+  PAGE_SIZE,
+  selectFeed,
+  uniqueById,
+  VIEWS,
+} from '../../domain/feed/feed';
 import { CACHE_BYTES, takeWithin } from '../../domain/storage/cacheBudget';
 import { isItemList } from '../../domain/storage/storedShapes';
 import { DiskService } from '../../services/device/DiskService';
@@ -68,18 +75,20 @@ export function cachePage(page, criteria, after) {
   announceItems(fetched.map((item) => ({ id: item.id, item })));
 }
 
+// A member's closed or archived favorites are announced too, and have no place in a public cache.
+const isListed = (item) =>
+  item?.status === 'published' && !isPastDeadline(item, useDevice.getState().today);
+
 onItemChanges((changes) => {
   const held = heldById();
-  const isNews = ({ id, item }) =>
-    item?.status === 'published' ? item.updatedAt > (held.get(id)?.updatedAt ?? '') : held.has(id);
-  const news = changes.filter(isNews);
+  const news = changes.filter(({ id, item }) =>
+    isListed(item) ? item.updatedAt > (held.get(id)?.updatedAt ?? '') : held.has(id),
+  );
   if (news.length === 0) return;
 
   // A held item that moved or went leaves its page short.
   if (news.some(({ id }) => held.has(id))) queryClient.invalidateQueries({ queryKey: feedKey() });
-  news.forEach(({ id, item }) =>
-    item?.status === 'published' ? held.set(id, item) : held.delete(id),
-  );
+  news.forEach(({ id, item }) => (isListed(item) ? held.set(id, item) : held.delete(id)));
   useFeedCache.setState({ items: [...held.values()] });
   storeSoon();
 });

@@ -1,5 +1,5 @@
-import { useMemo, useState } from 'react';
-import { feedOrder, PAGE_SIZE, searchError, selectFeed } from '../../domain/feed/feed';
+import { useMemo } from 'react';
+import { searchError, selectFeed } from '../../domain/feed/feed';
 import { withHeadings } from '../../domain/feed/feedRows';
 import { OpportunityService } from '../../services/supabase/OpportunityService';
 import { useOnline } from '../app/device';
@@ -7,6 +7,7 @@ import { readFeedCriteria } from '../app/filters';
 import { refreshPages, usePagedQuery } from '../app/usePagedQuery';
 import { cachePage, doubtOtherLists, feedKey, useFeedCache } from './feedCache';
 import { reloadNewCount } from './useNewCount';
+import { useShownCount } from './useShownCount';
 
 const pagesKey = (criteria) => feedKey('pages', criteria);
 
@@ -25,41 +26,17 @@ export function refreshFeed() {
 }
 
 /**
- * The furthest item that the server has sent for these criteria. A reload brings as many pages as
- * before, so with new items above they end earlier, perhaps above the reader.
- */
-function useFurthest(lastFetched, criteria) {
-  const [furthest, setFurthest] = useState(null);
-  if (!lastFetched) return null;
-  if (furthest?.criteria === criteria && feedOrder(criteria)(furthest.item, lastFetched) >= 0)
-    return furthest.item;
-  setFurthest({ criteria, item: lastFetched });
-  return lastFetched;
-}
-
-function countUpTo(items, last, criteria) {
-  const order = feedOrder(criteria);
-  const beyond = items.findIndex((item) => order(item, last) > 0);
-  return beyond < 0 ? items.length : beyond;
-}
-
-/**
- * The feed as ListView draws it. Pages go into the cache, and the rows come out of it: as far as
- * the server has confirmed them, or, until it answers and offline, as far as the reader scrolls.
+ * The feed as ListView draws it. Pages go into the cache, and the rows come out of it.
  * `partial` says that the server may have more and cannot be asked.
  */
 export function useFeed(criteria) {
   const online = useOnline();
   const cached = useFeedCache((cache) => cache.items);
   const pages = usePagedQuery(pagesKey(criteria), pageLoader(criteria));
-  const { loaded, failed, hasMore, rowsWanted } = pages;
+  const { loaded, failed, hasMore } = pages;
 
   const items = useMemo(() => selectFeed(cached, criteria), [cached, criteria]);
-  const furthest = useFurthest(pages.rows.at(-1), criteria);
-  const confirmed = furthest ? countUpTo(items, furthest, criteria) : 0;
-  const awaitsPages = loaded && online && hasMore;
-  const wanted = Math.max(confirmed, awaitsPages ? rowsWanted : rowsWanted + PAGE_SIZE);
-  const shown = Math.min(wanted, items.length);
+  const shown = useShownCount(items, pages, criteria, online);
   const rows = useMemo(
     () => withHeadings(items.slice(0, shown), criteria),
     [items, shown, criteria],
@@ -71,7 +48,6 @@ export function useFeed(criteria) {
     ...pages,
     rows,
     loaded: (loaded && (shown > 0 || !hasMore)) || answersOffline,
-    moreFailed: pages.moreFailed && online,
     partial: loaded ? hasMore && !online : answersOffline || (failed && shown > 0),
     refresh: refreshFeed,
   };
