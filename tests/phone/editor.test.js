@@ -41,7 +41,7 @@ test('an editor reports, publishes in bulk, and resolves the report on a tablet'
   await sees('Report sent. Thank you.');
   await press('Back');
 
-  await press('Editor', 'tab');
+  fireEvent.press((await screen.findAllByText('Editor')).at(-1));
   await press('Select Chess Camp', 'checkbox');
   await press('Publish');
   await sees('Publish 1 item?');

@@ -2,7 +2,6 @@ import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../../config/theme';
 import { ListView } from '../../ui/layout/ListView';
-import { tableKeys } from './tableKeys';
 import { SelectAll } from './SelectAll';
 import { TableHead, TableRow } from './TableRow';
 
@@ -34,11 +33,7 @@ export function ItemTable({ memberId, list, notes, empty, onOpen }) {
   return (
     <>
       <View style={styles.notes}>{notes}</View>
-      <View
-        {...(lastId && { role: 'table', 'aria-label': label })}
-        {...tableKeys}
-        style={styles.table}
-      >
+      <View {...(lastId && { role: 'table', 'aria-label': label })} style={styles.table}>
         <ListView
           list={list}
           subject={list.subject}

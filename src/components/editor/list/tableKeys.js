@@ -1,2 +1,0 @@
-/** A tablet's system moves the focus by what it sees. */
-export const tableKeys = {};
