@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 import {
   eventually,
@@ -186,6 +187,18 @@ describe('permission', () => {
     await app.offerAlarms();
     expect([question(app), system.prompts, system.pending.size]).toEqual([null, 0, 0]);
   });
+});
+
+test('favorites that gave way to a full disk leave their alarms standing', async () => {
+  await openWithFavorite();
+  killApp();
+  const keys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(keys.filter((key) => key.includes('/cache/')));
+  setOnline(false);
+  const app = await openApp();
+  await app.syncAlarms();
+  expect(app.readFavorites()).toEqual([]);
+  await holdsAlarms([3, 9, 10]);
 });
 
 test('deleting the account clears its alarms', async () => {
