@@ -123,6 +123,7 @@ begin
       select id, day, age from listed
       where p_term is not null and matches and private.search_keys(words, category) @@ keys
     )
+    -- Each is read only as far as needed: `anywhere` not at all, if `near` fills the page or ends.
     select case
       when count(*) = p_count or (select count(*) from near) < reach
         then coalesce(array_agg(id), '{}')

@@ -86,6 +86,11 @@ takeTours({
     await app.search('science');
     await app.sees('Summer School in Climate Science');
     await visit('feed-related');
+    await app.openCard('Summer School in Climate Science');
+    await app.press('More from Fjordline Polar Centre');
+    await app.sees('From Fjordline Polar Centre');
+    await visit('feed-organizer');
+    await app.press('Stop showing only Fjordline Polar Centre');
     await app.goOffline();
     await app.search('olymp');
     await app.sees('Searched only what’s on this device');
