@@ -114,12 +114,3 @@ export const space = { gutter: 20, card: 16, row: 12, block: 24 };
 export const radius = { card: 16, field: 12, dialog: 20, pill: 999 };
 export const duration = { quick: 150, normal: 200, slow: 320 };
 export const size = { touch: 44, dialog: 440, column: 780, wideFrom: 1024, desk: 1160 };
-
-export const categoryIcons = {
-  course: 'book',
-  event: 'calendar',
-  internship: 'briefcase',
-  grant: 'wallet',
-  olympiad: 'trophy',
-  scholarship: 'school',
-};

@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
+import { create } from 'zustand';
 import { missingSettings } from '../config/settings';
 import { useAppFonts } from '../hooks/useAppFonts';
 import { SetupScreen } from '../screens/SetupScreen';
@@ -9,15 +10,17 @@ import { RootNavigator } from './RootNavigator';
 // The splash stays until the cached feed can be drawn.
 AppService.holdSplash();
 
+// The device is read while React starts.
+const useRestored = create((set) => {
+  restoreDevice().then(() => set(true, true));
+  return false;
+});
+
 /** Reads what the device holds, then draws the app. It asks neither the network nor auth. */
 export function Launch() {
   const fontsReady = useAppFonts();
-  const [restored, setRestored] = useState(false);
+  const restored = useRestored();
   const ready = fontsReady && restored;
-
-  useEffect(() => {
-    restoreDevice().then(() => setRestored(true));
-  }, []);
 
   useEffect(() => {
     if (ready) AppService.hideSplash();

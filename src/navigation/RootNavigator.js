@@ -9,11 +9,13 @@ import { useEffect, useMemo, useState } from 'react';
 import { QuestionHost } from '../components/ui/overlays/QuestionHost';
 import { useColors } from '../components/ui/theming';
 import { ToastHost } from '../components/ui/overlays/ToastHost';
+import { afterPaint } from '../hooks/useAfterPaint';
 import { useOpenItem } from '../hooks/useOpenItem';
 import { watchDevice } from '../state/app/lifecycle';
 import { watchAlerts } from '../state/notices/alerts/watchAlerts';
 import { queryClient } from '../state/app/queryClient';
 import { useSession } from '../state/account/session';
+import { loadLaterScreens } from './later';
 import { linking } from './linking';
 import { StackNavigator } from './StackNavigator';
 
@@ -62,17 +64,20 @@ function EventsAndOverlays() {
 
 export function RootNavigator() {
   const theme = useNavigationTheme();
-  const [navigable, setNavigable] = useState(false);
+  const [painted, setPainted] = useState(false);
+  useEffect(() => {
+    loadLaterScreens();
+  }, []);
   return (
     <QueryClientProvider client={queryClient}>
       <NavigationContainer
         theme={theme}
         linking={linking}
         documentTitle={documentTitle}
-        onReady={() => setNavigable(true)}
+        onReady={() => afterPaint(() => setPainted(true))}
       >
         <StackNavigator />
-        {navigable && <EventsAndOverlays />}
+        {painted && <EventsAndOverlays />}
       </NavigationContainer>
     </QueryClientProvider>
   );

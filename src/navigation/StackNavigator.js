@@ -2,20 +2,21 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { memo } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { useReducedMotion } from '../hooks/useReducedMotion';
-import { DetailScreen } from '../screens/DetailScreen';
-import { EditorFormScreen } from '../screens/editor/EditorFormScreen';
-import ImportScreen from '../screens/editor/ImportScreen';
-import { PrivacyScreen } from '../screens/account/PrivacyScreen';
-import { SignInScreen } from '../screens/account/SignInScreen';
 import { settleSignIn } from '../state/account/account';
+import { later } from './later';
 import { screenLayout } from './screenLayout';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createStackNavigator();
 
+const DetailScreen = later('DetailScreen');
+const EditorFormScreen = later('EditorFormScreen');
+const ImportScreen = later('ImportScreen');
+const PrivacyScreen = later('PrivacyScreen');
+const SignInScreen = later('SignInScreen');
+
 const byItem = ({ params }) => params.id;
 
-// With getComponent, a screen's code runs when the screen is first opened.
 export const StackNavigator = memo(function StackNavigator() {
   const still = useReducedMotion() || Platform.OS === 'web';
   return (
@@ -34,21 +35,21 @@ export const StackNavigator = memo(function StackNavigator() {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen
         name="Detail"
-        getComponent={() => DetailScreen}
+        component={DetailScreen}
         getId={byItem}
         options={{ title: 'Opportunity' }}
       />
       <Stack.Screen
         name="EditorForm"
-        getComponent={() => EditorFormScreen}
+        component={EditorFormScreen}
         getId={byItem}
         options={{ title: 'Editor' }}
       />
-      <Stack.Screen name="Import" getComponent={() => ImportScreen} />
-      <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
+      <Stack.Screen name="Import" component={ImportScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen
         name="SignIn"
-        getComponent={() => SignInScreen}
+        component={SignInScreen}
         options={{
           title: 'Sign in',
           presentation: 'modal',

@@ -1,15 +1,17 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useWide } from '../hooks/useWide';
-import { ProfileScreen } from '../screens/account/ProfileScreen';
-import { EditorListScreen } from '../screens/editor/EditorListScreen';
-import { FavoritesScreen } from '../screens/FavoritesScreen';
 import { FeedScreen } from '../screens/FeedScreen';
-import { NotificationsScreen } from '../screens/NotificationsScreen';
 import { useIsEditor } from '../state/account/profile';
+import { later } from './later';
 import { screenLayout } from './screenLayout';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator();
+
+const FavoritesScreen = later('FavoritesScreen');
+const NotificationsScreen = later('NotificationsScreen');
+const ProfileScreen = later('ProfileScreen');
+const EditorListScreen = later('EditorListScreen');
 
 const renderTabBar = (props) => <TabBar {...props} />;
 
@@ -23,10 +25,10 @@ export function TabNavigator() {
       screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
     >
       <Tab.Screen name="Feed" component={FeedScreen} />
-      <Tab.Screen name="Favorites" getComponent={() => FavoritesScreen} />
-      <Tab.Screen name="Notifications" getComponent={() => NotificationsScreen} />
-      <Tab.Screen name="Profile" getComponent={() => ProfileScreen} />
-      {isEditor && <Tab.Screen name="Editor" getComponent={() => EditorListScreen} />}
+      <Tab.Screen name="Favorites" component={FavoritesScreen} />
+      <Tab.Screen name="Notifications" component={NotificationsScreen} />
+      <Tab.Screen name="Profile" component={ProfileScreen} />
+      {isEditor && <Tab.Screen name="Editor" component={EditorListScreen} />}
     </Tab.Navigator>
   );
 }

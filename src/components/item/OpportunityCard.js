@@ -13,16 +13,24 @@ import { useColors } from '../ui/theming';
 import { DateBlock } from './DateBlock';
 import { DeadlineBadge } from './DeadlineBadge';
 
+function otherDates(item, day, today) {
+  const { deadline, startDate, endDate } = item;
+  if (deadline && day !== deadline) return `Closes ${formatDay(deadline, today)}`;
+  if (day === startDate && (endDate ?? day) === day) return null;
+  return startDate && startDate === endDate
+    ? `On ${formatDay(startDate, today)}`
+    : describeDates(item, today);
+}
+
 /** What the date block leaves unsaid: how soon it closes, or else its other dates. */
 function Timing({ item, day, today }) {
   if (item.status === 'archived') return <Badge tone="neutral" label="Archived" />;
   if (isOver(item, today))
     return <Badge tone="neutral" label={item.deadline ? 'Closed' : 'Ended'} />;
   if (countdown(item, today)?.urgency) return <DeadlineBadge item={item} today={today} />;
-  const deadlineUnsaid = item.deadline && day !== item.deadline;
   return (
     <Text variant="caption" color="muted">
-      {deadlineUnsaid ? `Closes ${formatDay(item.deadline, today)}` : describeDates(item, today)}
+      {otherDates(item, day, today)}
     </Text>
   );
 }

@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useCallback, useImperativeHandle, useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { space } from '../../../config/theme';
+import { useAfterPaint } from '../../../hooks/useAfterPaint';
 import { useReducedMotion } from '../../../hooks/useReducedMotion';
 import { useWide } from '../../../hooks/useWide';
 import { useKeyProblem, useOnline } from '../../../state/app/device';
@@ -19,6 +20,7 @@ import { useKeptPlace } from './useKeptPlace';
 // FlashList's own keeping of the place puts a new first item above the viewport.
 const OWN_PLACE_KEEPING = { disabled: true };
 const AT_ONCE = { minimumViewTime: 0 };
+const OVERDRAW = 200;
 const keyOf = (row) => row.id;
 
 function spanColumns(layout, row, index, columns) {
@@ -67,6 +69,8 @@ export function ListView({
   const [refreshing, run] = useAction();
   const scroller = useRef(null);
   const notePlace = useKeptPlace(scroller, rows, subject);
+  // The rows beyond the screen wait until those on it are painted.
+  const overdraw = useAfterPaint(OVERDRAW, 0);
   const reportScroll = useReportScroll();
   useScrollToTop(scroller);
 
@@ -102,6 +106,7 @@ export function ListView({
       getItemType={(row) => (row?.heading ? 'heading' : row && getRowType?.(row))}
       renderItem={renderItem}
       CellRendererComponent={ListCell}
+      drawDistance={overdraw}
       numColumns={columnCount}
       overrideItemLayout={columnCount > 1 ? spanColumns : undefined}
       ListHeaderComponent={
