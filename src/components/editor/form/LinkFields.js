@@ -3,13 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../../../config/theme';
 import { BLANK_LINK, DEFAULT_LINK_LABEL, hasLink } from '../../../domain/item/itemForm';
 import { ITEM_LIMITS, MAX_LINKS } from '../../../domain/item/itemRules';
-import { cleanUrl, isInsecure, withHttps } from '../../../domain/item/links';
+import { cleanUrl, isInsecure, URL_LIMIT, withHttps } from '../../../domain/item/links';
 import { useLinkDuplicate } from '../../../state/editor/form/useLinkDuplicate';
 import { Banner } from '../../ui/feedback/Banner';
 import { Button } from '../../ui/controls/Button';
 import { Card } from '../../ui/content/Card';
 import { TextField } from '../../forms/TextField';
 import { TidyField } from './TidyField';
+
+// Drawing a paste of megabytes would freeze the form. This much of it is still refused.
+const LONGEST_SHOWN = 4 * URL_LIMIT.max;
 
 function LinkField({ index, itemId, stored, onRemove }) {
   const name = `links.${index}`;
@@ -33,6 +36,7 @@ function LinkField({ index, itemId, stored, onRemove }) {
         label={`${title} URL`}
         placeholder="https://"
         inputMode="url"
+        maxLength={LONGEST_SHOWN}
         autoCapitalize="none"
         autoCorrect={false}
       />

@@ -1,4 +1,5 @@
 import { contentKey, overError, toFormValues } from '../../../domain/item/itemForm';
+import { isUndated } from '../../../domain/item/itemRules';
 import { DeliveryService } from '../../../services/supabase/DeliveryService';
 import { resumingAfterSignIn } from '../../account/session';
 import { showError, showToast } from '../../app/toast';
@@ -82,7 +83,7 @@ export function createFormActions({ memberId, form, saver, validate }) {
     copySaver ??= createItemSaver(memberId);
     const { item: copy } = await copySaver.store({ ...source, ...dates });
     copySaver = null;
-    const result = `Copied as a draft. ${Object.values(dates).some(Boolean) ? 'Check' : 'Set'} its new dates.`;
+    const result = `Copied as a draft. ${isUndated(copy) ? 'Set its new' : 'Check its'} dates.`;
     return finish(result, typedContent() !== asked) && copy;
   }
 
