@@ -3,6 +3,7 @@ import { fireEvent, render, screen, waitFor } from '@testing-library/react-nativ
 import { Linking } from 'react-native';
 import App from '../../App';
 import { queryClient } from '../../src/state/app/queryClient';
+import { storeFeedCacheNow } from '../../src/state/feed/feedCache';
 import { clearItems, createMember, sql } from '../support/backend.js';
 import { workbook } from '../support/sheets.js';
 
@@ -33,6 +34,7 @@ async function press(name, role = 'button') {
 }
 
 afterAll(async () => {
+  storeFeedCacheNow();
   queryClient.clear();
   await AsyncStorage.clear();
 });

@@ -1,6 +1,6 @@
 import { FIELDS } from '../../../src/domain/sheets/columns/fields.js';
 import { describeTold } from '../../../src/domain/sheets/plan.js';
-import { describeRowsAbove } from '../../../src/domain/sheets/table.js';
+import { describeHeader } from '../../../src/domain/sheets/table.js';
 import { cleanLine, formatCount, listInWords, plural } from '../../../src/domain/text.js';
 
 const listing = (title, entries) => entries.length > 0 && `${title}: ${entries.join(', ')}`;
@@ -12,7 +12,7 @@ export function describeReading({ table, categoryWords }, choices) {
   const unused = columns.filter(({ field }) => !field);
   const rest = choices.category ?? 'none';
   return [
-    describeRowsAbove(table),
+    describeHeader(table),
     listing(
       'Columns',
       used.map(({ name, field }) => `${name} → ${FIELDS[field].label}`),

@@ -1,7 +1,7 @@
 import { cleanLine } from '../text.js';
 import { isPlainDate } from './cells/dateCell.js';
 import { addressesIn } from './cells/linkCell.js';
-import { countNamedFields } from './columns/headings.js';
+import { countNamedFields, meaningOf } from './columns/headings.js';
 import { requireWithin, SheetError } from './limits.js';
 
 /** The header is looked for in this many filled rows. */
@@ -13,6 +13,13 @@ const holdsData = (row) =>
 
 const letterOf = (index) =>
   (index < 26 ? '' : letterOf(Math.floor(index / 26) - 1)) + String.fromCharCode(65 + (index % 26));
+
+// "Chevening Scholarship" has a heading's word in it too, so a header needs more than that.
+const isHeader = (row, top) =>
+  !holdsData(row) &&
+  (top.some(holdsData) ||
+    row.cells.some((cell) => meaningOf(cell)?.weight === 3) ||
+    row.cells.every((cell) => !cell.includes(' ')));
 
 /** The row that a tab's table starts on, past any title and notes, and whether it is a header. */
 export function findStart({ rows }, saidToHaveHeader) {
@@ -26,7 +33,7 @@ export function findStart({ rows }, saidToHaveHeader) {
     .map((row) => (holdsData(row) ? -1 : countNamedFields(row.cells)));
   const best = scores.indexOf(Math.max(...scores));
   const start = scores[best] >= (best > firstWide ? 3 : 2) ? best : firstWide;
-  const hasHeader = saidToHaveHeader ?? scores[start] >= 0;
+  const hasHeader = saidToHaveHeader ?? isHeader(top[start], top);
   return { start: hasHeader ? start : 0, hasHeader };
 }
 
@@ -38,7 +45,7 @@ function linkedColumns(rows) {
 }
 
 /**
- * A tab as `{ columns, rows, rowsAbove }`. A column is `{ name, heading }`. Each row has a cell for
+ * A tab as `{ columns, rows, headerRow, rowsAbove }`. A column is `{ name, heading }`. Each row has a cell for
  * every column, or else a `fault`.
  */
 export function toTable(tab, { start, hasHeader }) {
@@ -84,13 +91,12 @@ export function toTable(tab, { start, hasHeader }) {
         ...linked.map((column) => row.addresses?.[column] ?? ''),
       ],
     })),
-    rowsAbove: tab.rows.slice(0, start).map((row) => row.number),
+    headerRow: header && tab.rows[start].number,
+    rowsAbove: start,
   };
 }
 
-export function describeRowsAbove({ rowsAbove }) {
-  if (rowsAbove.length === 0) return undefined;
-  return rowsAbove.length === 1
-    ? `Row ${rowsAbove[0]} is above the header, and is left out.`
-    : `Rows ${rowsAbove[0]} to ${rowsAbove.at(-1)} are above the header, and are left out.`;
+export function describeHeader({ headerRow, rowsAbove }) {
+  if (!headerRow) return 'No header';
+  return `Row ${headerRow} is the header${rowsAbove > 0 ? ', and what is above it is left out' : ''}`;
 }

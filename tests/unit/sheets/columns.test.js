@@ -62,6 +62,11 @@ test.each([
   ]);
 });
 
+test('a bare list of names keeps its first row', async () => {
+  const { items } = await preview('Chevening Scholarship\nRhodes Award');
+  expect(items.map(({ title }) => title)).toEqual(['Chevening Scholarship', 'Rhodes Award']);
+});
+
 test('a field moves from its old column, unless several columns can share it', () => {
   expect(assignField(['title', 'link', null], 2, 'title')).toEqual([null, 'link', 'title']);
   expect(assignField(['title', 'link', null], 2, 'link')).toEqual(['title', 'link', 'link']);

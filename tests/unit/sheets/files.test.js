@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import Papa from 'papaparse';
 import { openFile } from '../../../src/domain/sheets/files/openSheet.js';
+import { describeHeader } from '../../../src/domain/sheets/table.js';
 import { preview, season, workbook } from '../../support/sheets.js';
 
 const SEASON = readFileSync('tests/fixtures/season.csv', 'utf8');
@@ -56,7 +57,7 @@ test('rows have the numbers that a spreadsheet shows', async () => {
     'Our list\n\nTitle,Description\nMath Camp,"Two\nlines"\n\nArt Camp,One',
   );
   expect(rows.map(({ number }) => number)).toEqual([4, 6]);
-  expect(table.rowsAbove).toEqual([1]);
+  expect(describeHeader(table)).toBe('Row 3 is the header, and what is above it is left out');
 });
 
 test('a row with more cells than the header is named, not read shifted', async () => {

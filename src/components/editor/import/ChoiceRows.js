@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../../../domain/text';
-import { useWide } from '../../../hooks/useWide';
 import { RadioGroup } from '../../forms/RadioGroup';
 import { Badge } from '../../ui/content/Badge';
 import { Card } from '../../ui/content/Card';
@@ -45,8 +44,7 @@ function ChoiceRow({ name, detail, option, onPress }) {
  * `options`. Calls `onChange(index, value)`.
  */
 export function ChoiceRows({ title, summary, entries, options, onChange, startsOpen, children }) {
-  const wide = useWide();
-  const [isOpen, setOpen] = useState(wide || Boolean(startsOpen));
+  const [isOpen, setOpen] = useState(startsOpen);
   const [shown, setShown] = useState(AT_A_TIME);
   const [asked, setAsked] = useState(null);
 

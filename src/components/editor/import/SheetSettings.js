@@ -2,8 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../../../config/theme';
 import { quote } from '../../../domain/sheets/cells/textCell';
 import { assignField, FIELDS } from '../../../domain/sheets/columns/fields';
-import { describeRowsAbove } from '../../../domain/sheets/table';
+import { describeHeader } from '../../../domain/sheets/table';
 import { formatCount, plural } from '../../../domain/text';
+import { useWide } from '../../../hooks/useWide';
 import { Checkbox } from '../../forms/Checkbox';
 import { Card } from '../../ui/content/Card';
 import { InfoRow } from '../../ui/content/InfoRow';
@@ -31,7 +32,7 @@ function Columns({ table, sheet: { tab, choices }, choose, readAs }) {
     <ChoiceRows
       title="Columns"
       summary={titles ? `${used}, with titles from ${quote(titles.name)}` : used}
-      startsOpen={!titles}
+      startsOpen={useWide() || !titles}
       options={FIELD_OPTIONS}
       entries={table.columns.map(({ name }, column) => ({
         name,
@@ -56,6 +57,7 @@ function CategoryWords({ words, choices, choose }) {
     <ChoiceRows
       title="The sheet’s categories"
       summary={`${formatCount(mapped)} of ${formatCount(words.length)} matched to Foothold’s`}
+      startsOpen={useWide() && mapped < words.length}
       options={WORD_OPTIONS}
       entries={words.map(({ word, count, category }) => ({
         name: word,
@@ -73,11 +75,14 @@ function CategoryWords({ words, choices, choose }) {
 export function SheetSettings({ preview, sheet, choose, readAs, close }) {
   const { name, tabs, tab, choices } = sheet;
   const { table, questions, categoryWords } = preview;
-  const facts = [plural(table.rows.length, 'row'), describeRowsAbove(table)];
+
   return (
     <View style={styles.cards}>
       <Card style={styles.file}>
-        <InfoRow icon="sheet" title={name} detail={facts.filter(Boolean).join('. ')}>
+        <InfoRow
+          title={name}
+          detail={`${plural(table.rows.length, 'row')} · ${describeHeader(table)}`}
+        >
           <Button small kind="plain" label="Change" onPress={close} />
         </InfoRow>
       </Card>

@@ -13,6 +13,8 @@ const TIME =
   /(t|\b)\d\d?:\d\d(:\d\d([.,]\d+)?)?( ?[ap]\.?m\b\.?)?(z\b| ?(utc|gmt)?[+-]\d\d?(:?\d\d)?\b(?![-/.]))?|\b\d\d?(\.\d\d)? ?([ap]\.?m\b\.?|noon|midnight)/g;
 const YEAR_FIRST = /\b(\d{4})(?:[-/年년]|\.) ?(\d\d?)(?:[-/月월]|\.) ?(\d\d?)(?!\d)[日일]?/g;
 const YEAR_LAST = /\b(\d\d?) ?([-/.]) ?(\d\d?) ?\2 ?(\d{4}|\d\d)\b/g;
+const SHORT_YEAR = /'(?=\d\d\b)/g;
+const DAYS_OF_ONE_MONTH = /^(\d\d?)\.? ?- ?(\d\d?)([./]\d\d?[./]\d{4})/;
 const NO_YEAR = /^(\d\d?)[/.](\d\d?)\.?$/;
 const ROLLING =
   /\b(rolling|ongoing|continuous(ly)?|year.round|all year|any ?time|until filled|always open|no deadline)\b/;
@@ -23,6 +25,11 @@ const FILLER =
 
 const partsOf = (year, month, day) => ({ year: +year, month: +month, day: +day });
 const fullYear = (digits) => Number(digits.padStart(4, '20'));
+
+function spellOut(cell) {
+  const text = foldText(cell).replace(TIME, ' ').replace(SHORT_YEAR, '20');
+  return withEnglishMonths(text.replace(DAYS_OF_ONE_MONTH, '$1$3 - $2$3'));
+}
 
 function partsFromChrono(known) {
   const year = known.isCertain('year') ? known.get('year') : undefined;
@@ -39,11 +46,7 @@ export function readDateCell(cell) {
   if (plain) return { mentions: [partsOf(...plain.slice(1))], rolling: false, saysMore: false };
   if (cell.length > LONGEST_CELL) return { mentions: [], rolling: false, saysMore: true };
 
-  const text = withEnglishMonths(
-    foldText(cell)
-      .replace(TIME, ' ')
-      .replace(/'(?=\d\d\b)/g, '20'),
-  );
+  const text = spellOut(cell);
   const found = [];
   let rest = text;
   function take(at, length, ...dates) {

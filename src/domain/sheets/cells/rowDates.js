@@ -4,7 +4,7 @@ import { nextSuchDay } from './dateColumns.js';
 import { quote } from './textCell.js';
 
 const NAMES_A_TIME =
-  /\d|\b(jan|feb|march|apr|may\b(?! [a-z])|june|july|aug|sept|oct|nov|decem|spring|summer|fall|autumn|winter)/i;
+  /[\d\u0660-\u0669\u06f0-\u06f9]|\b(jan|feb|march|apr|may\b(?! [a-z])|june|july|aug|sept|oct|nov|decem|spring|summer|fall|autumn|winter)/i;
 
 const spell = ({ day, month }) => `${day} ${monthOf(`2000-${String(month).padStart(2, '0')}`)}`;
 const isRange = ({ dates }) => dates.length === 2 && dates[0].opensRange;

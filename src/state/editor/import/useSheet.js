@@ -52,7 +52,10 @@ export function useSheet() {
     chooseFile,
     readAs,
     pasted,
-    setPasted,
+    setPasted(text) {
+      setPasted(text);
+      setRefusal(null);
+    },
     readPasted: () => open('paste', 'Pasted cells', () => openText(pasted)),
     choose: (changes) =>
       setSheet((now) => ({ ...now, isAdjusted: true, choices: { ...now.choices, ...changes } })),
