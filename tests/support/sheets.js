@@ -4,7 +4,7 @@ import { planRows } from '../../src/domain/sheets/plan.js';
 import { guessChoices, guessTab, readSheet } from '../../src/domain/sheets/readSheet.js';
 import { toCsv } from '../../src/domain/sheets/writeCsv.js';
 
-export const TODAY = '2027-01-07';
+const TODAY = '2027-01-07';
 
 /** Reads text or bytes as an import does. `match` stands where the server is asked. */
 export async function preview(source, { match, today = TODAY, ...choices } = {}) {

@@ -74,12 +74,13 @@ const MEANINGS = [
   [
     'title',
     2,
-    anyOf(`opportunit*, program*, scholarship*, fellowship*, internship*, grant, course,
-    event, competition, contest, olympiad, conference, hackathon, position, role, job, beca, curso,
-    convocatoria, bolsa, bourse, stipendium, программа`),
+    anyOf(`opportunit*, program*, scholarship*, fellowship*, internship*, grant, grants, course*,
+    event*, competition*, contest*, olympiad*, conference*, hackathon*, position*, role, job, beca*,
+    curso*, convocatoria*, bolsa, bourse, stipendium, программа`),
   ],
   ['detail', 2, /^(award|funding|benefits?|value)$/],
   ['link', 1, anyOf('apply, application, register, registration, source, site, page, form')],
+  [null, 0, anyOf('country, region, state, level, degree, field, language, tags, documents')],
 ];
 
 /** What a heading says of its column: `{ field, weight }`, with a null field for bookkeeping. */
