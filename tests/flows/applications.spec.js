@@ -1,4 +1,5 @@
 import { memberWithFavorites, storedApplication } from '../support/applications.js';
+import { sql } from '../support/backend.js';
 import { expect, test } from '../support/flowTest.js';
 import { inDays } from '../support/records.js';
 
@@ -149,4 +150,40 @@ test('unsaving a closed item on Detail offers Undo', async ({ app }) => {
   await app.savedHeart(TITLE).click();
   await app.press('Undo');
   await expect(app.savedHeart(TITLE)).toBeVisible();
+});
+
+test('a note that the device no longer has needs a connection, and never looks empty', async ({
+  app,
+  page,
+}) => {
+  await openApplication(app, { note: 'Essay half done' });
+  const mend = await app.breakCalls();
+  await page.addInitScript(() => {
+    const texts = Object.keys(localStorage).filter((key) =>
+      /cache\/(notes|descriptions)|device\/feed/.test(key),
+    );
+    texts.forEach((key) => localStorage.removeItem(key));
+  });
+  await app.reload();
+  await app.sees('Your note needs a connection.');
+  await app.sees('The description needs a connection.');
+  await expect(app.field('My note')).toBeHidden();
+  await mend();
+  await app.foreground();
+  await expect(app.field('My note')).toHaveValue('Essay half done');
+});
+
+test('two long notes from two devices are both shown', async ({ app }) => {
+  const member = await openApplication(app);
+  const [here, there] = ['Here', 'There'].map((word) => `${word}.`.repeat(300));
+  await app.goOffline();
+  await app.field('My note').fill(here);
+  await sql('update favorites set note = $2 where user_id = $1', [member.id, there]);
+  await app.goOnline();
+  await app.sees('From another device');
+  await expect(app.field('My note')).toHaveValue(here);
+  await app.sees(there);
+  await app.press('Discard this text');
+  await app.inDialog('Discard').click();
+  await expect.poll(() => storedApplication(member)).toMatchObject({ note: here, other_note: '' });
 });

@@ -14,8 +14,9 @@ import { clearItems } from '../support/backend.js';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
-const press = async (name, role = 'button') =>
+async function press(name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name }));
+}
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 afterAll(async () => {

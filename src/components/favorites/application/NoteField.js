@@ -2,8 +2,9 @@ import { memo } from 'react';
 import { Platform, View } from 'react-native';
 import { radius, space } from '../../../config/theme';
 import { noteError } from '../../../domain/favorites/applicationRules';
-import { dismissOtherNote, setNote } from '../../../state/favorites/applications';
 import { confirm } from '../../../state/app/question';
+import { dismissOtherNote, setNote } from '../../../state/favorites/applications';
+import { loadWholeFavorite } from '../../../state/favorites/favorites';
 import { FieldError } from '../../forms/FieldError';
 import { InputBox } from '../../forms/InputBox';
 import { NotOnDevice } from '../../item/detail/NotOnDevice';
@@ -43,7 +44,7 @@ export const NoteField = memo(function NoteField({ id, note, otherNote }) {
     <>
       <PartTitle title="My note" aside="Only you see it" />
       {note === undefined ? (
-        <NotOnDevice what="Your note" />
+        <NotOnDevice what="Your note" onRetry={() => loadWholeFavorite(id)} />
       ) : (
         <InputBox
           multiline
