@@ -1,6 +1,12 @@
 export const CLOSED_ROW = 'closed';
 
-const toRow = (favorite) => ({ id: favorite.item.id, favorite });
+// The list draws a row again unless it is the same object.
+const rows = new WeakMap();
+
+function toRow(favorite) {
+  if (!rows.has(favorite)) rows.set(favorite, { id: favorite.item.id, favorite });
+  return rows.get(favorite);
+}
 
 const sectionRows = ({ heading, favorites }) => [{ id: heading, heading }, ...favorites.map(toRow)];
 
