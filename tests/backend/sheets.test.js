@@ -71,6 +71,12 @@ test('after a lost reply the import goes on, and counts each row once', async ()
   expect([calls, outcome.added.length, await countRows('opportunities')]).toEqual([4, 1100, 1100]);
 });
 
+test('rows that differ only in their link are each their own item', async () => {
+  const text = season(600).replace(/Travel Grant \d+/g, 'Software Intern');
+  expect((await store(await plan(text))).added).toHaveLength(600);
+  expect(actionsOf(await plan(text))).toEqual(times(600, () => 'same'));
+});
+
 test('two imports of one file at once store it once, and the later one says so', async () => {
   const rows = await plan(season(50));
   const outcomes = await Promise.all([store(rows), store(rows)]);

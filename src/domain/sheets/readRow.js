@@ -36,7 +36,9 @@ export function createRowReader({ columns, choices, dateColumns, categoryWords, 
   const at = Object.fromEntries(
     Object.keys(FIELDS).map((field) => [field, columnsOf(choices.fields, field)]),
   );
-  const dateReaders = columns.map((_, column) => dateColumns.readerOf(column, choices.dateOrder));
+  const dateReaders = choices.fields.map((field, column) =>
+    oncePerText((text) => ({ ...dateColumns.read(column, text, choices.dateOrder), field, text })),
+  );
   const lineStarts = columns.map(({ heading }) => heading && `${asLabel(heading)}: `);
   const linkLabels = columns.map(({ name }) => labelUnder(name));
   const categories = new Map(categoryWords.map(({ key, category }) => [key, category]));
@@ -55,11 +57,7 @@ export function createRowReader({ columns, choices, dateColumns, categoryWords, 
 
     const dateCells = { rolling: YES.test(cellOf('rolling')) };
     for (const field of DATE_FIELDS) {
-      dateCells[field] = filled(field).map((column) => ({
-        ...dateReaders[column](cells[column]),
-        field,
-        text: cells[column],
-      }));
+      dateCells[field] = filled(field).map((column) => dateReaders[column](cells[column]));
     }
     const { dates, lines } = readDates(
       dateCells,
@@ -88,13 +86,13 @@ export function createRowReader({ columns, choices, dateColumns, categoryWords, 
       organizer: textOf('organizer'),
       description: [textOf('description'), [...details, ...lines].join('\n')].join('\n\n'),
       ...dates,
-      links: links.map(({ label, usualLabel, url }) => ({ label: label || usualLabel, url })),
+      links,
     });
     const says = {
       category: Boolean(category),
       categoryWord: cellOf('category'),
       description: Boolean(textOf('description')),
-      labels: links.map(({ label }) => Boolean(label)),
+      labels: links.map(({ isLabelled }) => isLabelled),
     };
     const itemFault = faultIn(item);
     return itemFault

@@ -4,6 +4,7 @@ import { isBlank, oncePerText } from './textCell.js';
 
 export const DATE_ORDERS = ['day-first', 'month-first'];
 const [DAY_FIRST, MONTH_FIRST] = DATE_ORDERS;
+const LEAP_YEAR = 2000;
 
 const twoDigits = (number) => String(number).padStart(2, '0');
 const dayIn = (year, { month, day }) => `${year}-${twoDigits(month)}-${twoDigits(day)}`;
@@ -49,14 +50,13 @@ function settle({ mentions, ...cell }, order) {
   const dates = mentions
     .map((mention) => inOrder(mention, order))
     .map((date, index, all) => ({ ...date, on: dayOf(date, index, all) }));
-  const LEAP_YEAR = 2000;
   const real = dates.filter((date) => isDay(date.on ?? dayIn(LEAP_YEAR, date)));
   return { ...cell, dates: real, saysMore: cell.saysMore || real.length < dates.length };
 }
 
 /** Gathers a sheet's date cells, so that 04.08.2027 is read as the dates around it are written. */
 export function createDateColumns() {
-  const read = oncePerText(readDateCell);
+  const parse = oncePerText(readDateCell);
   const ordersByColumn = new Map();
   const noteOrder = (column, order) =>
     ordersByColumn.set(column, (ordersByColumn.get(column) ?? new Set()).add(order));
@@ -75,23 +75,22 @@ export function createDateColumns() {
     },
 
     learn(column, text) {
-      for (const { pair } of isBlank(text) ? [] : read(text).mentions) {
+      for (const { pair } of isBlank(text) ? [] : parse(text).mentions) {
         const order = pair && provenOrder(pair);
         if (order) noteOrder(column, order);
       }
     },
 
     /**
-     * Once all cells are learned, gives a column's reader. It makes `{ dates, rolling, saysMore }`,
-     * where a date's `on` is its day, if it has a year. A cell whose order the sheet leaves open
-     * has `readings`, one for each order, and no dates until there is a `chosenOrder`.
+     * Once all cells are learned, gives one as `{ dates, rolling, saysMore }`, where a date's `on` is
+     * its day, if it has a year. A cell whose order the sheet leaves open has `readings`, one for
+     * each order, and no dates until there is a `chosenOrder`.
      */
-    readerOf: (column, chosenOrder) =>
-      oncePerText((text) => {
-        const cell = settle(read(text), sheetOrder(column));
-        if (!cell.unsure) return cell;
-        const readings = DATE_ORDERS.map((order) => inOrder(cell.unsure, order));
-        return { ...settle(read(text), chosenOrder), readings };
-      }),
+    read(column, text, chosenOrder) {
+      const cell = settle(parse(text), sheetOrder(column));
+      if (!cell.unsure) return cell;
+      const readings = DATE_ORDERS.map((order) => inOrder(cell.unsure, order));
+      return { ...settle(parse(text), chosenOrder), readings };
+    },
   };
 }

@@ -24,16 +24,16 @@ export const labelUnder = (heading) =>
   /appl(y|ication)|regist/i.test(heading) ? 'Apply' : DEFAULT_LINK_LABEL;
 
 /**
- * A row's links, from its `{ text, label }` cells. `firstLinks` has the first one as it is with and
- * without the editor's leave to use https, or '' for none: an earlier import can have stored either.
+ * A row's links, from its `{ text, label, usualLabel }` cells. `firstLinks` has the first one as it
+ * is with and without leave to use https, or '' for none: an earlier import can have stored either.
  */
 export function readLinks(cells, { https }, note) {
   const links = [];
   const addresses = [];
   const wordsOnly = [];
-  for (const { text, ...labels } of cells.filter((cell) => !isBlank(cell.text))) {
+  for (const { text, label, usualLabel } of cells.filter((cell) => !isBlank(cell.text))) {
     // A label is for one address, which may well have another in its query.
-    const found = addressesIn(labels.label ? text : text.replace(NEXT_ADDRESS, ' '));
+    const found = addressesIn(label ? text : text.replace(NEXT_ADDRESS, ' '));
     if (found.length === 0) wordsOnly.push(text);
     if (found.length === 1 && /^http\S+ +[^\s(]/i.test(text)) {
       note('look', `Check the link: only the start of ${quote(text)} is an address`);
@@ -42,13 +42,13 @@ export function readLinks(cells, { https }, note) {
       const url = withHttps(typed);
       const error = urlError(url);
       if (!error) addresses.push(typed);
-      if (!labels.label && links.some((link) => link.url === url)) continue;
+      if (!label && links.some((link) => link.url === url)) continue;
       if (error) note('look', `Link ${quote(typed)} is left out. ${error}`);
       else if (isInsecure(typed) && !https)
         note('http', `Link ${quote(typed)} is left out: it is not https`);
       else if (links.length === MAX_LINKS)
         note('look', `Link ${quote(typed)} is left out: an item has at most ${MAX_LINKS}`);
-      else links.push({ ...labels, url });
+      else links.push({ label: label || usualLabel, url, isLabelled: Boolean(label) });
     }
   }
   if (addresses.length === 0) {

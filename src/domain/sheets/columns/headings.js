@@ -13,7 +13,8 @@ const MEANINGS = [
     0,
     anyOf(`image*, img, logo*, photo*, thumbnail*, banner, icon, contact*, e mail, email*,
     phone, id, slug, internal, private, added, posted, created, updated, modified, verified, checked,
-    seen, scraped, timestamp, notif*, decision*, result*, announce*, status, time zone, days`),
+    seen, scraped, timestamp, notif*, decision*, result*, announce*, status, time zone, days,
+    country`),
   ],
   [
     'link',
@@ -61,7 +62,6 @@ const MEANINGS = [
   ],
   ['description', 2, anyOf('details, info, information, purpose, abstract, blurb, observaciones')],
   ['description', 1, /^(notes?|comments?|remarks?|notas)$/],
-
   [
     'organizer',
     3,
@@ -80,7 +80,7 @@ const MEANINGS = [
   ],
   ['detail', 2, /^(award|funding|benefits?|value)$/],
   ['link', 1, anyOf('apply, application, register, registration, source, site, page, form')],
-  [null, 0, anyOf('country, region, state, level, degree, field, language, tags, documents')],
+  [null, 0, anyOf('region, state, level, degree, field, language, tags, documents')],
 ];
 
 /** What a heading says of its column: `{ field, weight }`, with a null field for bookkeeping. */
