@@ -92,3 +92,16 @@ test('archiving tells of a favorite, and takes other items’ notices away', asy
   await expect(row(app, 'New course')).toBeHidden();
   await expect(app.tab('Notifications, 1 unread')).toBeVisible();
 });
+
+test('a list that never loaded is not shown as empty offline', async ({ app }) => {
+  const member = await createMember();
+  await addBurst(member, 1);
+  await app.signIn(member);
+  await app.breakCalls();
+  await app.openTab('Notifications');
+  await expect(app.button('Retry')).toBeVisible();
+  await app.reload();
+  await app.sees('Offline');
+  await expect(app.button('Retry')).toBeVisible();
+  await expect(app.text('No notifications yet')).toBeHidden();
+});

@@ -7,7 +7,9 @@ import { createMember, insertItem } from '../support/backend.js';
 import { addBurst, moveDeadline, unreadOnServer } from '../support/notices.js';
 import { addFavorites } from '../support/records.js';
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+async function press(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
 
 beforeAll(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;

@@ -4,9 +4,6 @@ import { useMember } from '../account/session';
 import { loadedNotices, noticeKeys } from './noticeCache';
 import { sendReadMarks } from './readMarks';
 
-export { reloadNotices } from './noticeCache';
-export { markPushRead as markRead } from './readMarks';
-
 export function useUnreadCount() {
   const memberId = useMember()?.id;
   const { data } = useQuery({

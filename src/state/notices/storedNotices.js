@@ -56,7 +56,8 @@ export async function openNotices(memberId) {
   const stopStoring = queryClient.getQueryCache().subscribe(({ action, query }) => {
     if (action?.type !== 'success' || !matchQuery({ queryKey }, query)) return;
     const { data } = query.state;
-    disk.cache(data.pages ? packLists(memberId) : { unread: data });
+    if (!data.pages) disk.cache({ unread: data });
+    else if (queryClient.getQueryData(noticeKeys.list(memberId))) disk.cache(packLists(memberId));
   });
 
   return () => {

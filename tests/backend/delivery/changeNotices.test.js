@@ -165,6 +165,15 @@ describe('archiving', () => {
     expect(await change(item, { status: 'archived' })).toMatchObject([{ readAt: null }]);
   });
 
+  test('holds back word of a move until the item is restored', async () => {
+    const item = await savedItem();
+    const edits = [{ status: 'archived' }, { deadline: JAN_12 }, { deadline: JAN_5 }];
+    expect(await change(item, ...edits)).toMatchObject([{ kind: 'withdrawn' }]);
+    expect(await change(item, { status: 'published' })).toMatchObject([
+      { kind: 'deadline_changed', previousDeadline: JAN_20, deadline: JAN_5 },
+    ]);
+  });
+
   test('leaves no notice when Restore comes during its batch', async () => {
     const item = await savedItem();
     await archive(item);

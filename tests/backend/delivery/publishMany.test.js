@@ -64,8 +64,10 @@ test('items that cannot be published are named with the reason, and the rest go'
   };
   const [ready, ...unfit] = idsOf(await insertDrafts([{}, ...Object.values(faults)]));
   // As stored before links had a limit.
-  await sql(`set session_replication_role = replica;
-    update links set url = url || repeat('a', 2048) where label = 'Lengthened'`);
+  await sql(`
+    alter table links drop constraint link_fits;
+    update links set url = url || repeat('a', 2048) where label = 'Lengthened';
+    alter table links add constraint link_fits check (char_length(url) <= 2048) not valid`);
   const refusedIds = [...unfit, randomUUID()];
 
   const { status, body } = await publishMany([ready, ...refusedIds, ready]);
