@@ -41,7 +41,7 @@ const INVITATION = {
 
 function MemberFavorites({ navigation }) {
   const list = useSteadyFavorites();
-  const { favorites } = list;
+  const { favorites, loaded } = list;
   const today = useToday();
   const [exporting, setExporting] = useState(false);
   const week = useMemo(() => describeWeek(favorites, today), [favorites, today]);
@@ -51,7 +51,7 @@ function MemberFavorites({ navigation }) {
   return (
     <Screen wide>
       <ScreenTitle title="Favorites" subtitle={favorites.length > 0 && week}>
-        {favorites.length > 0 && (
+        {loaded && favorites.length > 0 && (
           <IconButton
             icon="export"
             color="secondary"

@@ -78,10 +78,10 @@ test('a failed load leaves the copy that the device has, with Retry', async ({ a
   const mend = await app.breakCalls('get_opportunity');
   await app.openCard(item.title);
   await app.sees(item.description);
-  await app.sees('This may be out of date');
+  await app.sees('Couldn’t refresh');
   await mend();
   await Promise.all([app.page.waitForResponse(/get_opportunity/), app.press('Retry')]);
-  await expect(app.text('This may be out of date')).toBeHidden();
+  await expect(app.text('Couldn’t refresh')).toBeHidden();
 });
 
 test('the main link and the calendar are in sight, and addresses can be tapped', async ({

@@ -60,11 +60,14 @@ test('the agenda runs by deadline, folds closed ones away, and is filtered by st
 
 test('the list is exported offline, as a calendar and as a spreadsheet', async ({ app }) => {
   await openWith(app, [...TERM, { title: 'Sent early', stage: 'applied' }]);
+  await expect.poll(async () => `${await app.storedKeys()}`).toContain('cache/descriptions');
+  await app.reload();
   await app.sees('Tonight');
   await app.goOffline();
   await app.press('Export');
   const events = readEvents(await app.download(app.text('Add deadlines to calendar')));
   expect(events.map(({ start }) => start)).toEqual([inDays(0), inDays(30)]);
+  expect(events[0].description).toContain('Apply: https://');
 
   await app.press('Export');
   const { data } = Papa.parse(await app.download(app.text('Export as CSV')), { header: true });

@@ -52,6 +52,7 @@ test('To do leaves out what was applied for', () => {
 test('a search finds titles and organizers, among the closed too', () => {
   expect(outline(TERM, 'all', 'ENT')).toEqual(['February: Sent early', 'Closed: Sent']);
   expect(outline(TERM, 'all', 'kestrel')).toEqual(['Next week: Monday', 'Closed: ']);
+  expect(outline(TERM, 'all', 'sent'.repeat(50_000))).toEqual(['Closed: ']);
 });
 
 test('Applied keeps in sight what awaits an answer or has yet to start', () => {

@@ -6,6 +6,7 @@ import { searchTerm } from '../../domain/feed/feed';
 import { useToday } from '../../state/app/device';
 import { syncAccount } from '../../state/outbox/accountData';
 import { SearchField } from '../forms/SearchField';
+import { NotOnDevice } from '../item/detail/NotOnDevice';
 import { InfoRow } from '../ui/content/InfoRow';
 import { Segments } from '../ui/controls/Segments';
 import { ListView } from '../ui/layout/ListView';
@@ -100,6 +101,7 @@ export const Agenda = memo(function Agenda({ favorites, loaded, failed, holdStil
         }}
         subject={`${segment} ${search}`}
         header={searchField}
+        footer={!loaded && rows.length > 0 && <NotOnDevice what="The rest of the list" />}
         renderRow={renderRow}
         getRowType={rowType}
         columns={2}
@@ -117,7 +119,7 @@ export const Agenda = memo(function Agenda({ favorites, loaded, failed, holdStil
 });
 
 const styles = StyleSheet.create({
-  segments: { marginHorizontal: space.gutter, marginBottom: 4 },
+  segments: { marginHorizontal: space.gutter, marginVertical: 4 },
   search: { marginHorizontal: -space.gutter, paddingBottom: 8 },
   closed: { paddingHorizontal: space.card, paddingVertical: 6 },
 });

@@ -1,3 +1,5 @@
+import { searchError } from '../../domain/feed/feed';
+
 const BY_SEGMENT = {
   todo: {
     icon: 'checklist',
@@ -22,7 +24,11 @@ export function emptyAgenda({ hasFavorites, segment, search, onBrowse, showAll }
     };
   }
   const wording = search
-    ? { icon: 'search', title: 'Nothing matches', message: 'Try a word of the title or organizer.' }
+    ? {
+        icon: 'search',
+        title: 'Nothing matches',
+        message: searchError(search) ?? 'Try a word of the title or organizer.',
+      }
     : BY_SEGMENT[segment];
   return { ...wording, action: { kind: 'tinted', label: 'Show all favorites', onPress: showAll } };
 }

@@ -1,4 +1,4 @@
-import { compareItems, compareText } from '../feed/feed.js';
+import { compareItems, compareText, searchError } from '../feed/feed.js';
 import { relatedMatcher } from '../feed/related.js';
 import { titleMatcher } from '../feed/search.js';
 import { closedOn, isOver, leadingDay, timeHeading } from '../item/deadlines.js';
@@ -75,6 +75,7 @@ export const SEGMENTS = {
 
 function searchFavorites(favorites, search) {
   if (!search) return favorites;
+  if (searchError(search)) return [];
   const matchers = [titleMatcher(search), relatedMatcher(search)];
   return favorites.filter(({ item }) => matchers.some((matches) => matches(item)));
 }

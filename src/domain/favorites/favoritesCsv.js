@@ -13,7 +13,7 @@ const COLUMNS = {
   Stage: ({ item, stage }) => stageLabel(stage, item.category),
   Note: ({ note }) => note,
   Steps: ({ steps }) => steps.map(({ text, done }) => `[${done ? 'x' : ' '}] ${text}`).join('\n'),
-  Link: ({ item }) => item.links[0]?.url,
+  Link: ({ item }) => item.links?.[0]?.url,
 };
 
 export const favoritesCsv = (favorites) =>

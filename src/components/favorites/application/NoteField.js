@@ -64,6 +64,11 @@ export const NoteField = memo(function NoteField({ id, note, otherNote }) {
 
 const useStyles = themedStyles((colors) => ({
   // A phone's field grows with its text by itself.
-  input: { minHeight: 72, lineHeight: 22, ...Platform.select({ web: { fieldSizing: 'content' } }) },
+  input: {
+    minHeight: 72,
+    maxHeight: 200,
+    lineHeight: 22,
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
+  },
   other: { gap: 8, padding: space.row, borderRadius: radius.field, backgroundColor: colors.sunken },
 }));

@@ -53,7 +53,7 @@ export const ItemPage = memo(function ItemPage({ item, isSaved, isStale, onRetry
         <Banner
           tone="neutral"
           icon="offline"
-          message="This may be out of date"
+          message="Couldn’t refresh"
           action={{ label: 'Retry', onPress: () => onRetry() }}
         />
       )}
