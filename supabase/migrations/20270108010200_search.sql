@@ -103,9 +103,9 @@ begin
 end;
 $$;
 
--- How to find the items that have each of the words, or all of them run together.
+-- How to find the items that have each of the words, and those that have them run together.
 -- The index slows down with every common key, so this names as few as narrow the search well.
-create function private.related_keys(p_words text[]) returns text
+create function private.related_keys(p_words text[]) returns tsquery[]
 language plpgsql immutable strict parallel safe set search_path = '' as $$
 declare
   solid constant text := array_to_string(p_words, '');
@@ -123,7 +123,10 @@ begin
     end if;
     seam := seam + char_length(word);
   end loop;
-  return each_word || case when cardinality(p_words) > 1 then '|' || together else '' end;
+  if cardinality(p_words) = 1 then
+    return array[each_word];
+  end if;
+  return array[each_word, together];
 end;
 $$;
 

@@ -65,7 +65,7 @@ declare
   together text;
   -- LIKE patterns, which turn most rows away for a fraction of a regular expression's cost.
   letters_in_order text[];
-  keys tsquery;
+  keys tsquery[];
 begin
   -- One lower bound: given both today and a cursor, the scan may start from the earlier.
   if p_after_id is null or after_day < p_today then
@@ -86,10 +86,10 @@ begin
     together := private.word_pattern(array_to_string(typed, ''));
     keys := private.related_keys(typed);
   else
-    keys := private.title_keys(p_term);
+    keys := array[private.title_keys(p_term)];
   end if;
   if p_category is not null then
-    keys := keys && ('-' || p_category)::tsquery;
+    keys := array(select unnest(keys) && ('-' || p_category)::tsquery);
   end if;
 
   return (
@@ -121,7 +121,7 @@ begin
     near as materialized (select id, matches from listed order by day, age, id limit reach),
     anywhere as materialized (
       select id, day, age from listed
-      where p_term is not null and matches and private.search_keys(words, category) @@ keys
+      where p_term is not null and matches and private.search_keys(words, category) @@ any (keys)
     )
     -- Each is read only as far as needed: `anywhere` not at all, if `near` fills the page or ends.
     select case
