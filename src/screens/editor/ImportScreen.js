@@ -33,7 +33,7 @@ function Import({ memberId, onAnother }) {
   );
 }
 
-export default function ImportScreen() {
+export function ImportScreen() {
   const [round, setRound] = useState(0);
   return (
     <EditorGate>
@@ -47,3 +47,5 @@ export default function ImportScreen() {
     </EditorGate>
   );
 }
+
+export default ImportScreen;

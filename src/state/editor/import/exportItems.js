@@ -1,4 +1,5 @@
 import { inBatches } from '../../../domain/sheets/batches';
+import { itemsToCsv } from '../../../domain/sheets/exportedSheet';
 import { ShareService } from '../../../services/device/ShareService';
 import { SheetService } from '../../../services/supabase/SheetService';
 import { resumingAfterSignIn } from '../../account/session';
@@ -6,7 +7,6 @@ import { useDevice } from '../../app/device';
 
 /** Hands the editor these items, in this order, as a CSV file, and resolves how many it holds. */
 export async function exportItems(memberId, ids, listName) {
-  const { itemsToCsv } = await import('../../../domain/sheets/exportedSheet');
   const items = [];
   for (const batch of inBatches(ids)) {
     const load = () => SheetService.loadItems(memberId, batch);
