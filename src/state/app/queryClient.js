@@ -12,10 +12,6 @@ export const queryClient = new QueryClient({
   },
 });
 
-/** Reloads the queries whose keys start with the given names. */
-export const reload = (...names) =>
-  Promise.all(names.map((name) => queryClient.invalidateQueries({ queryKey: [name] })));
-
 // A reader who scrolls on and on must not hold background work up for ever.
 const LONGEST_WAIT_MS = 10_000;
 

@@ -6,8 +6,6 @@ const PATH = 'cache/descriptions';
 /** The favorites' descriptions and links. They are most of the bytes, so the start does not read them. */
 export function createDescriptions({ folder, onRead }) {
   const shelf = createShelf(PATH, hasDescription);
-  // An item stays the same object while its favorite is edited, so that it is not drawn again.
-  const completed = new WeakMap();
   let reading;
 
   const read = () =>
@@ -31,14 +29,7 @@ export function createDescriptions({ folder, onRead }) {
     },
 
     /** A short item with its description and links, or without the two if they are missing. */
-    complete(short) {
-      const text = has(short) ? shelf.get(short.id) : undefined;
-      if (!completed.has(short) || completed.get(short).links !== text?.links) {
-        const { textBytes, ...item } = short;
-        completed.set(short, { ...item, ...text });
-      }
-      return completed.get(short);
-    },
+    complete: ({ textBytes, ...item }) => (has(item) ? { ...item, ...shelf.get(item.id) } : item),
 
     /** Gives whether the disk took them. */
     store: () => read().then(() => folder.cache(shelf.takeWrites())),

@@ -2,7 +2,7 @@
 // tests and the benchmark run this very code.
 import { shortItem } from '../../domain/favorites/favorites.js';
 import { sharingRuns } from '../../domain/oneAtATime.js';
-import { isFavoriteTarget, PROFILE, targetOf } from '../outbox/changeKinds.js';
+import { PROFILE, targetOf } from '../outbox/changeKinds.js';
 import { createOutbox } from '../outbox/outbox.js';
 import { createSender } from '../outbox/sender.js';
 import { createDescriptions } from './descriptions.js';
@@ -25,10 +25,7 @@ export async function openAccountData({ today, ...outside }) {
   const status = { stalled: false, failed: false };
   const holdTimers = new Map();
 
-  function onChange(targets) {
-    views.renew(targets);
-    listeners.onChange({ ofFavorites: targets?.some(isFavoriteTarget) ?? true });
-  }
+  const onChange = (targets) => listeners.onChange({ ofFavorites: views.renew(targets) });
 
   function setStatus(name, value) {
     if (status[name] === value) return;
@@ -38,7 +35,7 @@ export async function openAccountData({ today, ...outside }) {
 
   const onStall = (stalled) => setStatus('stalled', stalled);
   const { onDiskFailure, onItemsEdited, onRefused } = listeners;
-  const descriptions = createDescriptions({ folder, onRead: () => onChange() });
+  const descriptions = createDescriptions({ folder, onRead: onChange });
   const replica = createReplica({ stored, folder, descriptions, onChange });
   const outbox = createOutbox({ stored, folder, onChange, onDiskFailure });
   const views = createViews({ outbox, replica, descriptions });
@@ -61,13 +58,16 @@ export async function openAccountData({ today, ...outside }) {
   function submit({ item, ...change }, { holdMs, typingMs } = {}) {
     const target = targetOf(change);
     const confirmed = target === PROFILE ? replica.profile() : replica.favorite(target);
+    const hadNote = views.favorite(target)?.hasNote;
     outbox.add({ ...change, item: item && shortItem(item) }, confirmed, holdMs > 0);
     if (item?.description !== undefined && !confirmed) {
       descriptions.add(item);
       descriptions.store();
     }
-    views.renew([target]);
-    listeners.onChange({ ofFavorites: isFavoriteTarget(target) && !typingMs });
+    const isChanged = views.renew([target]);
+    // A list shows whether there is a note, not its text.
+    const isOnlyText = typingMs && hadNote === views.favorite(target)?.hasNote;
+    listeners.onChange({ ofFavorites: isChanged && !isOnlyText });
     endHold(target);
     if (holdMs) holdTimers.set(target, setTimeout(release, holdMs, target));
     else sender.send(typingMs);

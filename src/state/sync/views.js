@@ -1,10 +1,11 @@
 // What the screens show: the waiting changes, laid over what the server has confirmed.
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { newFavorite } from '../../domain/favorites/favorites.js';
 import { isFavoriteTarget, isRemoval, KINDS, NOTICES, PROFILE } from '../outbox/changeKinds.js';
 
 const withChange = (target, change) => ({ ...target, ...KINDS[change.kind].patch(target, change) });
 
-/** Each view is the same object until its target changes, so a tap redraws only what it touched. */
+/** What is equal stays the same object, so a tap redraws only what it touched, and its reply nothing. */
 export function createViews({ outbox, replica, descriptions }) {
   const views = new Map();
   // Every favorite by id. It is built when first asked for, and then kept up one change at a time.
@@ -28,6 +29,14 @@ export function createViews({ outbox, replica, descriptions }) {
     });
 
   const relist = (id) => (favorite(id) ? all.set(id, favorite(id)) : all.delete(id));
+
+  function renewFavorite(id) {
+    const before = views.get(id);
+    views.delete(id);
+    views.set(id, replaceEqualDeep(before, favorite(id)));
+    if (all) relist(id);
+    return favorite(id) !== before;
+  }
 
   function allFavorites() {
     if (!all) {
@@ -53,14 +62,10 @@ export function createViews({ outbox, replica, descriptions }) {
 
     waitingReads: () => outbox.entriesOf(NOTICES).map(({ value }) => value),
 
-    /** Takes the targets that changed; without any, all of them did. */
-    renew(targets) {
-      if (!targets) {
-        all = null;
-        return views.clear();
-      }
-      targets.forEach((target) => views.delete(target));
-      if (all) targets.filter(isFavoriteTarget).forEach(relist);
+    /** Takes the targets that may have changed, by default all. Gives whether a favorite did. */
+    renew(targets = [...views.keys()]) {
+      if (targets.includes(PROFILE)) views.delete(PROFILE);
+      return targets.filter(isFavoriteTarget).filter(renewFavorite).length > 0;
     },
   };
 }

@@ -33,6 +33,7 @@ export class Phone {
   refusals = [];
   editedItems = [];
   diskWarnings = 0;
+  listChanges = 0;
 
   static async of(member) {
     const phone = new Phone();
@@ -111,7 +112,7 @@ export class Phone {
         whenIdle: async () => {},
       },
       listeners: {
-        onChange() {},
+        onChange: ({ ofFavorites }) => (this.listChanges += Number(ofFavorites)),
         onDiskFailure: () => (this.diskWarnings += 1),
         onItemsEdited: (items) => this.editedItems.push(...items),
         onRefused: (refusals) => this.refusals.push(...refusals),

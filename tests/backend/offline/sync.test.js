@@ -87,6 +87,19 @@ test('the device’s own changes leave nothing to fetch', async () => {
   expect(phone.fetchedIds()).toEqual([]);
 });
 
+test('a list hears of a tap once, and not of its reply, of typing or of an empty sync', async () => {
+  const { item } = phone.data.favorite(camp.id);
+  phone.listChanges = 0;
+  await phone.edit(camp, 'stage', 'applied');
+  for (const value of ['A', 'As', 'Ask']) {
+    await phone.submit({ kind: 'note', id: camp.id, value, edit: value }, { typingMs: 800 });
+  }
+  await phone.reconnect();
+  await phone.sync();
+  expect(phone.listChanges).toBe(2);
+  expect(phone.data.favorite(camp.id).item).toBe(item);
+});
+
 test('an item that was saved from an old copy is fetched again', async () => {
   const prize = await insertItem();
   await sql("update opportunities set title = 'Renamed' where id = $1", [prize.id]);
