@@ -176,6 +176,7 @@ test.describe('at a desk', () => {
     const box = (name) => page.getByRole('checkbox', { name, exact: true });
     async function walk(key, numbers, presses = 1) {
       for (const number of numbers) {
+        await box(`Select Camp ${number}`).waitFor();
         for (let press = 0; press < presses; press += 1) await page.keyboard.press(key);
         await expect(box(`Select Camp ${number}`)).toBeFocused();
       }
@@ -188,7 +189,8 @@ test.describe('at a desk', () => {
     );
 
     await box('Select all').focus();
-    await walk('ArrowDown', rows);
+    await walk('Tab', [1]);
+    await walk('ArrowDown', rows.slice(1));
     await walk('Shift+Tab', rows.slice(4, -1).reverse(), 2);
     await page.keyboard.press('Space');
     await app.sees('1 selected');

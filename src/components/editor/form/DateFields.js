@@ -33,7 +33,7 @@ export function DateFields() {
     <Card title="Dates">
       <Checkbox
         label="Rolling"
-        detail="It takes applications at any time, with no deadline"
+        detail="No deadline: apply at any time"
         checked={rolling}
         onChange={setRolling}
       />
