@@ -68,15 +68,19 @@ for (const connection of ['online', 'offline']) {
 }
 
 test('pages run from the title matches on through Related', async ({ app }) => {
-  await insertNumbered(
+  const items = await insertNumbered(
     50,
     (index) => index < 25 && { title: `Intern no. ${index + 100}`, organizer: 'Campus Labs' },
   );
   await app.open();
   await app.search('camp');
   await app.sees('Camp no. 125');
-  await app.scrollTo(app.text('Camp no. 149'));
-  await app.scrollTo(app.text('Intern no. 124'));
+  const seen = new Set();
+  await app.scrollTo(app.text('Intern no. 124'), async () => {
+    await app.settle();
+    for (const title of await app.titles().allTextContents()) seen.add(title);
+  });
+  expect(seen).toEqual(new Set(items.map(({ title }) => title)));
 });
 
 test('what came since the last visit is counted and marked, until the next', async ({
