@@ -1,4 +1,4 @@
-import { createStackNavigator } from '@react-navigation/stack';
+import { CardStyleInterpolators, createStackNavigator } from '@react-navigation/stack';
 import { memo } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { useReducedMotion } from '../hooks/useReducedMotion';
@@ -15,6 +15,12 @@ const ImportScreen = later('ImportScreen');
 const PrivacyScreen = later('PrivacyScreen');
 const SignInScreen = later('SignInScreen');
 
+// With no animation, the navigator would turn the swipe off, and nothing would follow the finger.
+const BACK_SWIPE = {
+  gestureEnabled: true,
+  cardStyleInterpolator: CardStyleInterpolators.forHorizontalIOS,
+};
+
 const byItem = ({ params }) => params.id;
 
 export const StackNavigator = memo(function StackNavigator() {
@@ -25,8 +31,9 @@ export const StackNavigator = memo(function StackNavigator() {
       screenOptions={{
         headerShown: false,
         animation: still ? 'none' : 'default',
-        // Without an animation, the navigator would turn the back swipe off.
-        gestureEnabled: Platform.OS === 'ios',
+        ...(still && Platform.OS === 'ios' && BACK_SWIPE),
+        // Otherwise a screen that is pushed over Sign in becomes a modal too.
+        presentation: 'card',
         // A detached list loses its place, and on web an unbounded card does not scroll.
         detachPreviousScreen: false,
         cardStyle: styles.card,

@@ -5,6 +5,6 @@ export { SignInScreen } from '../screens/account/SignInScreen';
 export { DetailScreen } from '../screens/DetailScreen';
 export { EditorFormScreen } from '../screens/editor/EditorFormScreen';
 export { EditorListScreen } from '../screens/editor/EditorListScreen';
-export { default as ImportScreen } from '../screens/editor/ImportScreen';
+export { ImportScreen } from '../screens/editor/ImportScreen';
 export { FavoritesScreen } from '../screens/FavoritesScreen';
 export { NotificationsScreen } from '../screens/NotificationsScreen';

@@ -1,12 +1,12 @@
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../../../config/theme';
+import { useHomeBarInset } from '../../../hooks/useHomeBarInset';
 import { themedStyles } from '../theming';
 
 /** Actions that stay at the foot of a screen. The tab bar already keeps clear of the home bar. */
 export function BottomBar({ aboveTabs, style, children }) {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const bottom = useHomeBarInset();
   return (
     <View style={[styles.bar, !aboveTabs && { marginBottom: bottom }, style]}>{children}</View>
   );

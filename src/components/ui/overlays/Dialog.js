@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { duration, radius, size, space } from '../../../config/theme';
 import { useCovered } from '../../../hooks/useCovered';
+import { useHomeBarInset } from '../../../hooks/useHomeBarInset';
 import { useWide } from '../../../hooks/useWide';
 import { Entrance } from '../content/Entrance';
 import { Text } from '../content/Text';
@@ -24,6 +25,7 @@ export function Dialog({ title, message, cancelLabel = 'Cancel', onClose, childr
   const styles = useStyles();
   const wide = useWide();
   const insets = useSafeAreaInsets();
+  const bottom = useHomeBarInset();
   const settled = useSettled();
   const handleClose = () => onClose?.();
   // A modal would lie over the screen in front too, such as Sign in after a session's end.
@@ -56,7 +58,7 @@ export function Dialog({ title, message, cancelLabel = 'Cancel', onClose, childr
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               styles.content,
-              { paddingBottom: (wide ? 0 : insets.bottom) + (onClose ? 8 : space.gutter) },
+              { paddingBottom: (wide ? 0 : bottom) + (onClose ? 8 : space.gutter) },
             ]}
           >
             <Text variant="section" level={2}>
