@@ -7,14 +7,25 @@ const INLINE =
   '|td|th|thead|tbody|html|head|body|meta|o:p';
 const NAMES = `${PARAGRAPHS}|${LINES}|${INLINE}|br`;
 
-// "a < b", "List<T>" and "the <div> tag" are prose. Only a closing tag or a break shows markup.
-const MARKUP = new RegExp(`</(${NAMES})>|<br ?/?>`, 'i');
 const TAG = new RegExp(`<(/?)(${NAMES})([\\s/][^<>]*)?>`, 'gi');
 const UNSEEN = /<!--[^]*?(-->|$)|<(script|style)\b[^]*?(<\/\2>|$)|<!doctype[^<>]*>/gi;
 const IS_PARAGRAPH = new RegExp(`^(${PARAGRAPHS})$`);
 const IS_LINE = new RegExp(`^(${LINES})$`);
 // Job boards escape their markup once or twice more.
 const MAX_LAYERS = 3;
+
+/** Whether a tag stands in a sentence as a word does: "close it with </div>, and". */
+const isQuoted = ({ 0: tag, index, input }) =>
+  /[ (`"'“‘]/.test(input.charAt(index - 1)) &&
+  /^([.,;:?!)`"'”’]| [a-z]|$)/.test(input.slice(index + tag.length, index + tag.length + 2));
+
+/** "a < b", "List<T>" and a lone tag are prose. Markup has a break, or a pair of tags, in use. */
+function isMarkup(text) {
+  const tags = [...text.matchAll(TAG)];
+  const present = new Set(tags.map(([, closing, name]) => closing + name.toLowerCase()));
+  const isWhole = (name) => name === 'br' || (present.has(name) && present.has(`/${name}`));
+  return tags.some((tag) => isWhole(tag[2].toLowerCase()) && !isQuoted(tag));
+}
 
 function stripTags(html, keepAddresses) {
   let link = null;
@@ -57,9 +68,29 @@ const tidy = (text) =>
 export function htmlToText(source, { keepAddresses = false } = {}) {
   let text = source ?? '';
   for (let layer = 0; layer < MAX_LAYERS && /[<&]/.test(text); layer += 1) {
-    text = MARKUP.test(text)
-      ? tidy(decodeHTMLStrict(stripTags(text, keepAddresses)))
-      : decodeHTMLStrict(text);
+    if (isMarkup(text)) return tidy(decodeHTMLStrict(stripTags(text, keepAddresses)));
+    text = decodeHTMLStrict(text);
   }
   return text;
+}
+
+/** An item from outside Foothold, with text in place of its markup. */
+export const withoutMarkup = (raw) => ({
+  ...raw,
+  title: htmlToText(raw.title),
+  description: htmlToText(raw.description, { keepAddresses: true }),
+  organizer: htmlToText(raw.organizer),
+  links: raw.links?.map((link) => ({ ...link, label: htmlToText(link.label) })),
+});
+
+/** A field's text `after` one edit, where only what that edit put in is read as markup. */
+export function withPasteAsText(before, after, options) {
+  const shortest = Math.min(before.length, after.length);
+  let head = 0;
+  let tail = 0;
+  while (head < shortest && before[head] === after[head]) head += 1;
+  while (head + tail < shortest && before.at(-1 - tail) === after.at(-1 - tail)) tail += 1;
+  const added = after.slice(head, after.length - tail);
+  const text = added.replace(added.trim(), (pasted) => htmlToText(pasted, options));
+  return after.slice(0, head) + text + after.slice(after.length - tail);
 }
