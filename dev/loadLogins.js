@@ -16,6 +16,13 @@ const ADD_NOTICES = `
   from favorites join opportunities on id = opportunity_id
   where user_id = $1 and deadline = $2::date + 2`;
 
+const ADD_CHANGE_NOTICE = `
+  insert into notices (user_id, opportunity_id, kind, deadline, previous_deadline)
+  select user_id, id, 'deadline_changed', deadline, deadline + 8
+  from favorites join opportunities on id = opportunity_id
+  where user_id = $1 and status = 'published' and deadline > $2::date + 3
+  order by deadline limit 1`;
+
 /** Resolves the new account, or null when it was there already. */
 async function createIfMissing(instance, login) {
   const known = await runSql(instance, 'select id from profiles where email = $1', [login.email]);
@@ -28,4 +35,5 @@ export async function loadLogins(instance, today) {
   if (!member) return;
   await loadApplications(instance, member, today);
   await runSql(instance, ADD_NOTICES, [member.id, today]);
+  await runSql(instance, ADD_CHANGE_NOTICE, [member.id, today]);
 }

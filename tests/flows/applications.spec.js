@@ -120,7 +120,7 @@ test('back from the link, it asks once whether the member applied', async ({ app
   await expect(app.card('Math Camp')).toContainText('Registered');
 });
 
-test('a stray tap on the heart costs no note @slow', async ({ app }) => {
+test('a stray tap on the heart costs no note', async ({ app }) => {
   const work = {
     stage: 'applying',
     note: 'Essay half done',

@@ -37,7 +37,7 @@ const TERM = [
   },
 ];
 
-test('the agenda runs by deadline, folds closed ones away, and is filtered by stage @slow', async ({
+test('the agenda runs by deadline, folds closed ones away, and is filtered by stage', async ({
   app,
 }) => {
   await openWith(app, TERM);
