@@ -25,6 +25,7 @@ create table private.delivery_state (
   -- The gateway is a secret of the Edge Functions, so they record here whether they have one.
   has_gateway boolean not null default false,
   reminders_ran_at timestamptz,
+  pushes_held_until timestamptz,
   -- The item that today's pruning has come to; null when it is done.
   prune_from uuid
 );

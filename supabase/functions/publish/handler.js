@@ -19,12 +19,13 @@ const REFUSALS = {
 
 const isId = (value) => typeof value === 'string' && UUID.test(value);
 
-async function publish(ids) {
+async function publish(ids, { more = false } = {}) {
   const { published, refused } = await rpc('publish_opportunities', {
     p_ids: ids,
     p_has_gateway: hasGateway,
+    p_more: more,
   });
-  if (published.length > 0) deliverInBackground();
+  if (!more) deliverInBackground();
   const explain = (refusal) => ({ ...refusal, message: REFUSALS[refusal.reason].message });
   return { published, refused: refused.map(explain) };
 }
@@ -37,15 +38,15 @@ async function publishOne(id) {
   throw new HttpError(REFUSALS[reason].status, message);
 }
 
-function publishMany(ids) {
+function publishMany({ opportunityIds: ids, more }) {
   if (!Array.isArray(ids) || ids.length === 0 || ids.length > BATCH_LIMIT || !ids.every(isId)) {
     throw new HttpError(400, `Send 1 to ${BATCH_LIMIT} ids of items as opportunityIds.`);
   }
-  return publish(ids);
+  return publish(ids, { more: more === true });
 }
 
 servePost(async (request) => {
   await requireEditor(request);
   const body = await request.json().catch(() => null);
-  return body?.opportunityIds ? publishMany(body.opportunityIds) : publishOne(body?.opportunityId);
+  return body?.opportunityIds ? publishMany(body) : publishOne(body?.opportunityId);
 });

@@ -3,6 +3,7 @@ import {
   callFunction,
   createMember,
   insertItems,
+  operator,
   sql,
   startPushGateway,
 } from '../../support/backend.js';
@@ -34,8 +35,8 @@ beforeEach(async () => {
 afterEach(() => gateway.close());
 
 const insertDrafts = (list) => insertItems(list.map((fields) => ({ status: 'draft', ...fields })));
-const publishMany = (opportunityIds) =>
-  callFunction('publish', { jwt: editor.jwt, body: { opportunityIds } });
+const publishMany = (opportunityIds, options) =>
+  callFunction('publish', { jwt: editor.jwt, body: { opportunityIds, ...options } });
 
 test('200 items make a notice each and one push a member, even when sent twice at once', async () => {
   const crowd = await addCrowd(50);
@@ -51,6 +52,16 @@ test('200 items make a notice each and one push a member, even when sent twice a
   expect(gateway.sends.map(({ token, payload }) => [token, payload.title]).sort()).toEqual(
     [[token, 'New grant'], ...crowd.map((id) => [id, '200 new opportunities'])].sort(),
   );
+});
+
+test('a batch that says more follow shares its push with the last, whoever works between', async () => {
+  await registerDevice(editor);
+  const [last, ...first] = idsOf(await insertDrafts([{}, {}, {}]));
+  await publishMany(first, { more: true });
+  expect((await dataOf(operator.rpc('claim_pushes', { p_limit: 10 }))).pushes).toEqual([]);
+  await publishMany([last]);
+  await deliveryFinished();
+  expect(gateway.sends).toMatchObject([{ payload: { count: 3 } }]);
 });
 
 test('items that cannot be published are named with the reason, and the rest go', async () => {
