@@ -9,27 +9,25 @@ import { Entrance } from '../content/Entrance';
 import { Text } from '../content/Text';
 import { Button } from '../controls/Button';
 import { themedStyles } from '../theming';
+import { useModalTurn } from './useModalTurn';
 
 /** False at first, so that the second tap of a double tap neither confirms unread nor dismisses. */
-function useSettled() {
-  const [settled, setSettled] = useState(false);
+function useSettled(title) {
+  const [settledTitle, setSettledTitle] = useState(null);
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(true), duration.slow);
+    const timer = setTimeout(() => setSettledTitle(title), duration.slow);
     return () => clearTimeout(timer);
-  }, []);
-  return settled;
+  }, [title]);
+  return settledTitle === title;
 }
 
-/** A bottom sheet on a phone, a dialog on a wide screen. Without `onClose` it cannot be dismissed. */
-export function Dialog({ title, message, cancelLabel = 'Cancel', onClose, children }) {
+function Sheet({ title, message, cancelLabel = 'Cancel', onClose, children }) {
   const styles = useStyles();
   const wide = useWide();
   const insets = useSafeAreaInsets();
   const bottom = useHomeBarInset();
-  const settled = useSettled();
+  const settled = useSettled(title);
   const handleClose = () => onClose?.();
-  // A modal would lie over the screen in front too, such as Sign in after a session's end.
-  if (useCovered()) return null;
   return (
     <Modal
       transparent
@@ -77,6 +75,13 @@ export function Dialog({ title, message, cancelLabel = 'Cancel', onClose, childr
       </KeyboardAvoidingView>
     </Modal>
   );
+}
+
+/** A bottom sheet on a phone, a dialog on a wide screen. Without `onClose` it cannot be dismissed. */
+export function Dialog(props) {
+  // A modal would lie over the screen in front too, such as Sign in after a session's end.
+  const covered = useCovered();
+  return useModalTurn(!covered) ? <Sheet {...props} /> : null;
 }
 
 const useStyles = themedStyles((colors) => ({
