@@ -1,4 +1,5 @@
-// A throwaway PostgreSQL with the real pg_cron, and stand-ins for pg_net and Vault.
+// A throwaway PostgreSQL with the real pg_cron, and stand-ins for pg_net and Vault. As on a hosted
+// project, the migrations and the jobs run as a `postgres` that is no superuser.
 import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -34,15 +35,12 @@ export function createCronDatabase() {
       cwd: root,
       env: {},
     });
-  const sql = (text, values) =>
-    runSql(
-      { dbUrl: `postgresql://postgres@${encodeURIComponent(root)}:5432/postgres` },
-      text,
-      values,
-    );
-  const runFile = (file) => sql(fs.readFileSync(file, 'utf8'));
+  const as = (role) => ({
+    dbUrl: `postgresql://${role}@${encodeURIComponent(root)}:5432/postgres`,
+  });
+  const runFile = (role, file) => runSql(as(role), fs.readFileSync(file, 'utf8'));
 
-  run('initdb', '--username=postgres', '--auth=trust', '--encoding=UTF8', '--no-sync');
+  run('initdb', '--username=supabase_admin', '--auth=trust', '--encoding=UTF8', '--no-sync');
   fs.appendFileSync(
     `${root}/data/postgresql.conf`,
     `listen_addresses = ''
@@ -53,12 +51,12 @@ export function createCronDatabase() {
   );
 
   return {
-    sql,
+    sql: (text) => runSql(as('postgres'), text),
     async start() {
       run('pg_ctl', '--log=log', 'start');
-      await runFile(`${HERE}/hostedStandIns.sql`);
+      await runFile('supabase_admin', `${HERE}/hostedStandIns.sql`);
       for (const file of fs.readdirSync('supabase/migrations')) {
-        await runFile(`supabase/migrations/${file}`);
+        await runFile('postgres', `supabase/migrations/${file}`);
       }
     },
     restart: () => run('pg_ctl', '--log=log', 'restart'),

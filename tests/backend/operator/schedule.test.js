@@ -95,7 +95,9 @@ const fillVault = async () => follow((await check()).Vault);
   });
 
   test('a job that was switched off is named, with the statement that resumes it', async () => {
-    await database.sql("update cron.job set active = false where jobname = 'continue-delivery'");
+    await database.sql(
+      "select cron.alter_job(jobid, active := false) from cron.job where jobname = 'continue-delivery'",
+    );
     const { Schedule } = await check();
     expect(Schedule).toMatchObject({ level: 'FIX', fact: 'Switched off: continue-delivery.' });
     await follow(Schedule);
