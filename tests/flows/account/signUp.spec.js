@@ -23,16 +23,17 @@ const HOURLY_LIMIT = authError(429, 'over_email_send_rate_limit', 'email rate li
 const NETWORK_LIMIT = authError(429, 'over_request_rate_limit', 'Request rate limit reached');
 const MAIL_FAILURE = authError(500, 'unexpected_failure', 'Error sending magic link email');
 
-/** An account that was never confirmed, whose mail went out at `mailedAt` (SQL). */
-async function leaveUnconfirmed(confirming, mailedAt = "now() - interval '5 minutes'") {
+/** Moves the time of the last confirmation mail to `mailedAt` (SQL). */
+const setMailedAt = (confirming, email, mailedAt = "now() - interval '5 minutes'") =>
+  runSql(confirming, `update auth.users set confirmation_sent_at = ${mailedAt} where email = $1`, [
+    email,
+  ]);
+
+async function leaveUnconfirmed(confirming, mailedAt) {
   const account = { email: newAddress(), password: randomUUID() };
   await connectAsGuest(confirming).auth.signUp(account);
   const code = await readMailedCode(confirming, account.email);
-  await runSql(
-    confirming,
-    `update auth.users set confirmation_sent_at = ${mailedAt} where email = $1`,
-    [account.email],
-  );
+  await setMailedAt(confirming, account.email, mailedAt);
   return { ...account, code };
 }
 
@@ -99,6 +100,38 @@ test('a confirmation whose reply was lost signs in at the second press', async (
   const token = await readMailedCode(confirming, email);
   await connectAsGuest(confirming).auth.verifyOtp({ type: 'signup', email, token });
   await confirmWith(app, token, email);
+});
+
+test('Resend claims no mail to an address that was confirmed meanwhile, and signs in', async ({
+  app,
+  page,
+}) => {
+  const confirming = await turnConfirmationOn(app);
+  const email = newAddress();
+  await page.clock.install();
+  await signUp(app, email);
+  await app.sees('Confirm your email');
+  const token = await readMailedCode(confirming, email);
+  await connectAsGuest(confirming).auth.verifyOtp({ type: 'signup', email, token });
+  await page.clock.fastForward('01:01');
+  await app.press('Resend code');
+  await expectSignedIn(app, email);
+  await expect(app.text('New code sent')).toBeHidden();
+});
+
+test('Resend mails a new code to an address that is still unconfirmed', async ({ app, page }) => {
+  const confirming = await turnConfirmationOn(app);
+  const [email, password] = [newAddress(), randomUUID()];
+  await page.clock.install();
+  await signUp(app, email, password);
+  await app.sees('Confirm your email');
+  const first = await readMailedCode(confirming, email);
+  await setMailedAt(confirming, email);
+  await page.clock.fastForward('01:01');
+  await app.press('Resend code');
+  await app.sees('New code sent');
+  await confirmWith(app, await readMailedCode(confirming, email, { after: first }), email);
+  expect(await opensAccount(confirming, { email, password })).toBe(true);
 });
 
 test('signing in unconfirmed within a minute of the mail asks for that mail’s code', async ({

@@ -36,12 +36,11 @@ async function signIn({ email, password }, visit) {
   }));
 }
 
-const signUp = ({ email, newPassword }, visit) =>
-  awaitCode(
-    'confirmSignUp',
-    email,
-    visit.signUp(email, newPassword).catch(signInIfDone('taken', visit, email, newPassword)),
-  );
+const signUpOrIn = ({ email, newPassword }, visit) =>
+  visit.signUp(email, newPassword).catch(signInIfDone('taken', visit, email, newPassword));
+
+const signUp = (values, visit) =>
+  awaitCode('confirmSignUp', values.email, signUpOrIn(values, visit));
 
 async function confirm({ email, code, password }, visit) {
   const verifying = visit.verifyCode('signup', email, code);
@@ -64,6 +63,14 @@ async function reset({ email, code, newPassword }, visit) {
   await visit.setPassword(newPassword);
   await visit.endOtherSessions();
   return { member };
+}
+
+/** Mails the step's code again. Gives the member if no code is needed any more. */
+export function resendCode(step, { email, password, newPassword }, visit) {
+  // For an address that is confirmed by now, Auth's resend "succeeds" with no mail. A sign-up tells.
+  const typed = { confirm: password, confirmSignUp: newPassword }[step];
+  if (typed) return signUpOrIn({ email, newPassword: typed }, visit);
+  return visit.sendCode(STEPS[step].purpose, email);
 }
 
 /**

@@ -7,7 +7,7 @@ import { useCheckedForm } from '../../app/useCheckedForm';
 import { saveFavorite } from '../../favorites/hearts';
 import { enterAccount } from '../account';
 import { useSession } from '../session';
-import { STEPS } from './steps';
+import { resendCode, STEPS } from './steps';
 import { forgetSignIn, rememberSignIn } from './unfinishedSignIn';
 
 /**
@@ -20,7 +20,7 @@ export function useSignInFlow(prompt, onSignedIn) {
   const [error, setError] = useState(null);
   const [running, run] = useAction(setError);
   const closed = useRef(false);
-  const { fields, purpose, submit } = STEPS[step];
+  const { fields, submit } = STEPS[step];
 
   const form = useCheckedForm((typed) => checkAccountFields(typed, fields), {
     defaultValues: {
@@ -44,20 +44,25 @@ export function useSignInFlow(prompt, onSignedIn) {
     else forgetSignIn();
   }
 
-  async function finishStep(values) {
-    setError(null);
-    const outcome = await submit({ ...form.getValues(), ...values, ...mail }, visit);
-    if (closed.current) return;
-    if (!outcome.member) return moveTo(outcome);
+  async function enter(member) {
     await visit.keep();
-    await enterAccount(outcome.member);
+    await enterAccount(member);
     if (prompt?.intent) saveFavorite(prompt.intent.saveItem);
     if (!closed.current) onSignedIn();
   }
 
-  async function resend() {
-    await visit.sendCode(purpose, mail.email);
+  async function finishStep(values) {
+    setError(null);
+    const outcome = await submit({ ...form.getValues(), ...values, ...mail }, visit);
     if (closed.current) return;
+    if (outcome.member) return enter(outcome.member);
+    moveTo(outcome);
+  }
+
+  async function resend() {
+    const member = await resendCode(step, { ...form.getValues(), ...mail }, visit);
+    if (closed.current) return;
+    if (member) return enter(member);
     moveTo({ step, mail: { ...mail, sentAt: Date.now() } });
     showToast('New code sent');
   }
