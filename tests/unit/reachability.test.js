@@ -57,12 +57,19 @@ test('after an hour of silence, the server’s return is noticed within ten seco
   expect(jest.getTimerCount()).toBe(0);
 });
 
+test('a call that was lost just before the server’s return is repeated in under 20 seconds', async () => {
+  probe.mockImplementation(answer);
+  call(hang);
+  await wait(19);
+  expect(onReturn).toHaveBeenCalledTimes(1);
+});
+
 test('a call that always fails beside one that works makes no storm of requests', async () => {
   probe.mockImplementation(answer);
   onReturn.mockImplementation(() => [fail, answer].forEach(call));
   call(fail);
   await wait(60);
-  expect(onReturn).toHaveBeenCalledTimes(5);
+  expect(onReturn).toHaveBeenCalledTimes(6);
   expect(readConnection().online).toBe(true);
 });
 

@@ -76,6 +76,21 @@ test('a portal’s empty list or null is not taken for “no items” or “dele
   await app.lists([item.title]);
 });
 
+test('behind a gateway that drops the data API’s headers, empty and full replies count', async ({
+  app,
+}) => {
+  await app.intercept('/rest/', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ status: response.status(), body: await response.body() });
+  });
+  await app.open();
+  await app.sees('No opportunities yet');
+  const item = await insertItem();
+  await app.foreground();
+  await app.lists([item.title]);
+  await expect(app.text('Offline')).toBeHidden();
+});
+
 test('one failing call is not “offline”, and is repeated by itself, but not at once', async ({
   app,
   page,
@@ -83,7 +98,7 @@ test('one failing call is not “offline”, and is repeated by itself, but not 
   const item = await insertItem();
   await page.clock.install();
   const mend = await answerCalls(app, 'feed_page', { status: 504 });
-  await Promise.all([page.waitForResponse(/limit=0/), app.open()]);
+  await Promise.all([page.waitForResponse(/rpc\/ping/), app.open()]);
   await expect(app.button('Retry')).toBeVisible();
   await expect(app.text('Offline')).toBeHidden();
   await mend();

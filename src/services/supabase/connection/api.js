@@ -1,12 +1,13 @@
+import { isFlag } from '../../../domain/shapes';
 import { AuthService } from '../AuthService';
 import { ServiceError } from './errors';
 import { dataApiError, functionError, guestCallError } from './failedReplies';
+import { probe } from './probe';
 import { retryingFetch } from './retryingFetch';
 import { callServer } from './serverCall';
-import { onlyDataApiReplies, sessionlessClient } from './supabaseClient';
+import { sessionlessClient } from './supabaseClient';
 
-const dataClient = sessionlessClient(onlyDataApiReplies(retryingFetch));
-const functionClient = sessionlessClient(retryingFetch);
+const apiClient = sessionlessClient(retryingFetch);
 let handleRefusedSession = () => {};
 
 // A reply of another shape is not our server's, but a portal's or a proxy's.
@@ -15,14 +16,18 @@ function checked(data, expect) {
   return data;
 }
 
+// These have no fields to check. From a portal they would pass for "no rows", "deleted" or "done".
+const couldBeAnyones = (data) => data === null || isFlag(data) || data.length === 0;
+
 async function runQuery(query, signal, expect, toError = dataApiError) {
   const { data, error, status } = await query.retry(false).abortSignal(signal);
   if (error || status >= 300) throw toError(status, error);
+  if (couldBeAnyones(data)) await probe(signal);
   return checked(data, expect);
 }
 
 async function runFunction(name, options, expect) {
-  const { functions } = await functionClient();
+  const { functions } = await apiClient();
   const { data, error, response } = await functions.invoke(name, options);
   if (error) throw functionError(response?.status, await response?.json().catch(() => null));
   return checked(data, expect);
@@ -62,13 +67,13 @@ export function onSessionRefused(listener) {
  */
 export const callAsGuest = (build, { expect, limitMs }) =>
   callServer(
-    async (signal) => runQuery(build(await dataClient()), signal, expect, guestCallError),
+    async (signal) => runQuery(build(await apiClient()), signal, expect, guestCallError),
     limitMs,
   );
 
 export const callAsMember = (memberId, build, { expect, limitMs }) =>
   callWithToken(memberId, limitMs, async (bearer, signal) =>
-    runQuery(build(await dataClient()).setHeader('Authorization', bearer), signal, expect),
+    runQuery(build(await apiClient()).setHeader('Authorization', bearer), signal, expect),
   );
 
 export const invokeAsMember = (memberId, name, body, { expect, limitMs }) =>

@@ -6,8 +6,9 @@ import { withTimeLimit } from './timeLimit';
 
 const PROBE_LIMIT_MS = 6000;
 const PAUSE_WHILE_DOWN_MS = 4000;
-// A call that keeps failing on a server that answers is not repeated any faster than this.
-const PAUSE_WHILE_UP_MS = 12_000;
+// Before a call that failed on a server that answers is repeated. Even for a lost call, which first
+// waits out its time limit, that is under 20 s in all.
+const PAUSE_WHILE_UP_MS = 9000;
 
 const ANSWERING = { answers: true, keyProblem: null };
 

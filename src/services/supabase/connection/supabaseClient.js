@@ -11,19 +11,6 @@ export async function openClient(options) {
 }
 
 /**
- * A portal's `[]`, `null` or empty 404 would pass for "no rows". Every success of the data API has
- * a Content-Range, which is also where the SDK reads counts from.
- */
-export const onlyDataApiReplies = (send) => async (url, init) => {
-  const response = await send(url, init);
-  const { ok, status, headers } = response;
-  const isJson = headers.get('content-type')?.includes('json');
-  if (ok ? !headers.has('content-range') : status === 404 && !isJson)
-    throw new ServiceError('offline');
-  return response;
-};
-
-/**
  * Gives a function that opens one client, which sends through `send`. The client knows no session:
  * a member's call names its token, so it can never slip out as a guest's.
  */
