@@ -64,6 +64,20 @@ test('a call that was lost just before the server’s return is repeated in unde
   expect(onReturn).toHaveBeenCalledTimes(1);
 });
 
+test('a call that fails before the watch begins is followed up too', async () => {
+  stopWatching();
+  probe.mockImplementation(fail);
+  call(fail);
+  await wait(1);
+  stopWatching = watchReachability({ onChange() {}, onReturn });
+  await wait(1);
+  expect(readConnection().online).toBe(false);
+
+  probe.mockImplementation(answer);
+  await wait(10);
+  expect(onReturn).toHaveBeenCalledTimes(1);
+});
+
 test('a call that always fails beside one that works makes no storm of requests', async () => {
   probe.mockImplementation(answer);
   onReturn.mockImplementation(() => [fail, answer].forEach(call));

@@ -15,6 +15,8 @@ const ANSWERING = { answers: true, keyProblem: null };
 let server = ANSWERING;
 let answerCount = 0;
 let watcher = null;
+// The first screen's call can fail before the app starts to watch.
+let earlyFailure = null;
 let isProbing = false;
 let timer = null;
 
@@ -47,10 +49,12 @@ export function noteAnswer() {
 }
 
 export function noteFailure(error) {
-  if (!watcher) return;
-  if (error instanceof WrongKeyError) {
+  if (!['offline', 'server'].includes(error.kind)) return;
+  if (!watcher) {
+    earlyFailure = error;
+  } else if (error instanceof WrongKeyError) {
     setServer({ answers: true, keyProblem: error.message });
-  } else if (['offline', 'server'].includes(error.kind) && readConnection().online) {
+  } else if (readConnection().online) {
     timer ??= setTimeout(announceReturn, PAUSE_WHILE_UP_MS);
     checkServer();
   }
@@ -80,8 +84,10 @@ export async function checkServer() {
  */
 export function watchReachability({ onChange, onReturn }) {
   watcher = { onChange, onReturn };
-  let wasConnected = NetworkService.isConnected();
+  if (earlyFailure) noteFailure(earlyFailure);
+  earlyFailure = null;
 
+  let wasConnected = NetworkService.isConnected();
   const stopNetwork = NetworkService.onChange(() => {
     const isConnected = NetworkService.isConnected();
     if (isConnected === wasConnected) return;
