@@ -223,7 +223,13 @@ test('no client can reach the private schema, and a guest only the feed’s func
         order by proname
       ) as names`);
   expect(reaches).toBe(false);
-  expect(names).toEqual(['count_new_items', 'feed_page', 'get_opportunity', 'release_device']);
+  expect(names).toEqual([
+    'count_new_items',
+    'feed_page',
+    'get_opportunity',
+    'ping',
+    'release_device',
+  ]);
 });
 
 describe('a note and a checklist', () => {
