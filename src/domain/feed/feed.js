@@ -2,6 +2,7 @@
 // Criteria are `{ today, view, category, organizer, search }`, of which only `today` is needed.
 import { isOver } from '../item/deadlines.js';
 import { cleanLine, countCharacters, lengthError } from '../text.js';
+import { firstPassing } from './firstPassing.js';
 import { relatedMatcher } from './related.js';
 import { organizerMatcher, titleMatcher } from './search.js';
 
@@ -71,20 +72,13 @@ export function feedOrder({ view = 'closing', search }) {
   return (a, b) => matchesTitle(b) - matchesTitle(a) || VIEW_RULES[view].compare(a, b);
 }
 
+/** How many items of a list from selectFeed come no later than `last`. */
+export function countUpTo(list, last, criteria) {
+  const order = feedOrder(criteria);
+  return firstPassing(list, (item) => order(item, last) > 0);
+}
+
 /** An item edited between two pages comes twice; its later version takes its first place. */
 export const uniqueById = (rows) => [...new Map(rows.map((row) => [row.id, row])).values()];
 
 export const nextCursor = (page) => (page.length < PAGE_SIZE ? undefined : page.at(-1));
-
-/** The cached items that belong within a fetched page but are not on it: withdrawn, or changed. */
-export function missingFromPage(cached, page, criteria, after) {
-  const order = feedOrder(criteria);
-  const last = nextCursor(page);
-  const fetched = new Set(page.map((item) => item.id));
-  return selectFeed(cached, criteria).filter(
-    (item) =>
-      !fetched.has(item.id) &&
-      (!after || order(item, after) > 0) &&
-      (!last || order(item, last) <= 0),
-  );
-}

@@ -1,5 +1,6 @@
 import { daysBetween, toDay } from '../dates.js';
 import { timeHeading } from '../item/deadlines.js';
+import { firstPassing } from './firstPassing.js';
 import { titleMatcher } from './search.js';
 
 export const RELATED = 'Related';
@@ -21,20 +22,14 @@ const SECTIONS = {
 export function withHeadings(items, { today, view, search }) {
   const { dayOf, describe } = SECTIONS[view];
   const matchesTitle = titleMatcher(search);
-  // A long list has few days, and working out a heading costs more than all else here.
-  const headings = new Map();
-  function headingOf(item) {
-    if (!matchesTitle(item)) return RELATED;
-    const day = dayOf(item);
-    if (!headings.has(day)) headings.set(day, describe(day, today));
-    return headings.get(day);
-  }
+  const headingOf = (item) => (matchesTitle(item) ? describe(dayOf(item), today) : RELATED);
 
-  let current;
-  return items.flatMap((item) => {
-    const heading = headingOf(item);
-    if (heading === current) return item;
-    current = heading;
-    return [{ id: heading, heading }, item];
-  });
+  const parts = [];
+  for (let from = 0; from < items.length;) {
+    const heading = headingOf(items[from]);
+    const to = firstPassing(items, (item) => headingOf(item) !== heading, from + 1);
+    parts.push({ id: heading, heading }, items.slice(from, to));
+    from = to;
+  }
+  return [].concat(...parts);
 }

@@ -23,8 +23,12 @@ export async function refreshPages(queryKey, loadPage) {
 }
 
 /** A list paged by cursor, in the shape that ListView draws. `loadPage` gets the last row so far. */
-export function usePagedQuery(queryKey, loadPage) {
-  const query = useInfiniteQuery({ ...pagingOptions(queryKey, loadPage), select: flatten });
+export function usePagedQuery(queryKey, loadPage, { enabled = true } = {}) {
+  const query = useInfiniteQuery({
+    ...pagingOptions(queryKey, loadPage),
+    select: flatten,
+    enabled,
+  });
   const { isFetching, hasNextPage, isFetchNextPageError, fetchNextPage } = query;
   const rows = query.data ?? NO_ROWS;
 

@@ -1,15 +1,13 @@
 import { useMemo } from 'react';
-import { searchError, selectFeed } from '../../domain/feed/feed';
+import { searchError } from '../../domain/feed/feed';
 import { withHeadings } from '../../domain/feed/feedRows';
 import { OpportunityService } from '../../services/supabase/OpportunityService';
 import { useOnline } from '../app/device';
 import { readFeedCriteria } from '../app/filters';
 import { refreshPages, usePagedQuery } from '../app/usePagedQuery';
-import { cachePage, doubtOtherLists, feedKey, useFeedCache } from './feedCache';
+import { cachePage, doubtOtherLists, pagesKey, useCachedList, useFeedCache } from './feedCache';
 import { reloadNewCount } from './useNewCount';
 import { useShownCount } from './useShownCount';
-
-const pagesKey = (criteria) => feedKey('pages', criteria);
 
 const pageLoader = (criteria) => async (after, signal) => {
   if (searchError(criteria.search)) return [];
@@ -31,11 +29,12 @@ export function refreshFeed() {
  */
 export function useFeed(criteria) {
   const online = useOnline();
-  const cached = useFeedCache((cache) => cache.items);
-  const pages = usePagedQuery(pagesKey(criteria), pageLoader(criteria));
+  const enabled = useFeedCache((cache) => cache.isOpen);
+  const holdsAny = useFeedCache((cache) => cache.items.length > 0);
+  const pages = usePagedQuery(pagesKey(criteria), pageLoader(criteria), { enabled });
   const { loaded, failed, hasMore } = pages;
 
-  const items = useMemo(() => selectFeed(cached, criteria), [cached, criteria]);
+  const items = useCachedList(criteria);
   const shown = useShownCount(items, pages, criteria, online);
   const rows = useMemo(
     () => withHeadings(items.slice(0, shown), criteria),
@@ -43,7 +42,7 @@ export function useFeed(criteria) {
   );
 
   // Offline, the cache's answer is the answer, even when that is "Nothing matches".
-  const answersOffline = !online && cached.length > 0;
+  const answersOffline = !online && holdsAny;
   return {
     ...pages,
     rows,

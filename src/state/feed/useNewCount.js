@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 import { isNew } from '../../domain/feed/newItems';
 import { OpportunityService } from '../../services/supabase/OpportunityService';
 import { useToday } from '../app/device';
@@ -19,17 +19,17 @@ export const reloadNewCount = () => queryClient.invalidateQueries({ queryKey: fe
 export function useNewCount() {
   const today = useToday();
   const since = useLastVisit();
-  const items = useFeedCache((cache) => cache.items);
+  const enabled = useFeedCache((cache) => cache.isOpen);
   useEffect(watchVisits, []);
 
   const { data: counted = 0 } = useQuery({
     queryKey: feedKey('new', today, since),
     queryFn: () => loadNewCount(today, since),
+    enabled,
   });
   // Offline, or after a later page, the cache knows of more.
-  const cached = useMemo(
-    () => items.filter((item) => isNew(item, since, today)).length,
-    [items, since, today],
+  const cached = useFeedCache(
+    ({ items }) => items.filter((item) => isNew(item, since, today)).length,
   );
   return Math.max(counted, cached);
 }

@@ -5,11 +5,9 @@ import { useMember } from '../account/session';
 import { announceItems, onItemChanges } from '../app/itemChanges';
 import { readFavorite, useFavorite } from '../favorites/favorites';
 import { findNoticeItem } from '../notices/notices';
-import { useFeedCache } from './feedCache';
+import { findInFeed } from './feedCache';
 
 const opportunityKey = (memberId, id) => ['opportunity', memberId, id];
-
-const findInFeed = (id) => useFeedCache.getState().items.find((item) => item.id === id);
 
 const isWhole = (copy) => copy.description !== undefined;
 

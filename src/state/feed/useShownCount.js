@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { feedOrder, PAGE_SIZE } from '../../domain/feed/feed';
+import { countUpTo, feedOrder, PAGE_SIZE } from '../../domain/feed/feed';
 
 /**
  * The furthest item that the server has sent for these criteria. A reload brings as many pages as
@@ -12,12 +12,6 @@ function useFurthest(lastFetched, criteria) {
     return furthest.item;
   setFurthest({ criteria, item: lastFetched });
   return lastFetched;
-}
-
-function countUpTo(items, last, criteria) {
-  const order = feedOrder(criteria);
-  const beyond = items.findIndex((item) => order(item, last) > 0);
-  return beyond < 0 ? items.length : beyond;
 }
 
 /**
