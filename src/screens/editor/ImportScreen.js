@@ -47,5 +47,3 @@ export function ImportScreen() {
     </EditorGate>
   );
 }
-
-export default ImportScreen;
