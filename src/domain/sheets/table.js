@@ -6,6 +6,7 @@ import { requireWithin, SheetError } from './limits.js';
 
 /** The header is looked for in this many filled rows. */
 export const HEADER_WITHIN = 30;
+const LONGEST_NAME = 200;
 
 const countFilled = (row) => row.cells.filter(Boolean).length;
 const holdsData = (row) =>
@@ -45,8 +46,8 @@ function linkedColumns(rows) {
 }
 
 /**
- * A tab as `{ columns, rows, headerRow, rowsAbove }`. A column is `{ name, heading }`. Each row has a cell for
- * every column, or else a `fault`.
+ * A tab as `{ columns, rows, headerRow, rowsAbove }`. A column is `{ name, heading }`. Each row has
+ * a cell for every column, or else a `fault`.
  */
 export function toTable(tab, { start, hasHeader }) {
   const header = hasHeader ? tab.rows[start].cells : null;
@@ -74,7 +75,7 @@ export function toTable(tab, { start, hasHeader }) {
   }
 
   const typed = Array.from({ length: width }, (_, index) => {
-    const heading = cleanLine(header?.[index]);
+    const heading = cleanLine(header?.[index]?.slice(0, LONGEST_NAME));
     return { heading, name: heading || `Column ${letterOf(index)}` };
   });
   const linked = linkedColumns(body).filter((column) => column < width);

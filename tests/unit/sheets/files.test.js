@@ -7,6 +7,8 @@ import { preview, season, workbook } from '../../support/sheets.js';
 const SEASON = readFileSync('tests/fixtures/season.csv', 'utf8');
 const [HEADER, ...ROWS] = Papa.parse(SEASON.trim()).data;
 const write = (rows, delimiter = ',') => Papa.unparse(rows, { delimiter });
+const tabs = (length, tab) =>
+  Array.from({ length }, (_, index) => ({ ...tab, name: `Tab ${index}` }));
 const titlesOf = ({ items }) => items.map((item) => item?.title);
 
 test('a plain sheet gives its items', async () => {
@@ -82,6 +84,16 @@ test('pasted cells that open with a quotation mark swallow no rows', async () =>
   ]);
 });
 
+test('a cell of megabytes costs only its own row', async () => {
+  const { rows } = await preview(
+    `Title,Description\nArt Camp,"${'a""'.repeat(1e6)}"\nMath Camp,Labs.`,
+  );
+  expect(rows).toMatchObject([
+    { item: null, problems: [expect.stringMatching(/^Description: Use at most/)] },
+    { item: { title: 'Math Camp' } },
+  ]);
+});
+
 test('10,000 rows are all read, in order', async () => {
   const { rows } = await preview(season(10_000));
   expect(
@@ -104,6 +116,11 @@ test.each([
     () => `${season(5000)}"Art Camp,oh\nLast,ok`,
     /^Row 5002 has a stray/,
   ],
+  [
+    '9 MB of stray quotes',
+    () => `Title,Notes\nArt Camp,"a,${'"a'.repeat(4.5e6)}`,
+    /^Row 2 has a stray/,
+  ],
   ['10,001 rows', () => season(10_001), /more than 10,000 rows/],
   ['201 columns', () => `${'a,'.repeat(200)}a\n`.repeat(2), /more than 200 columns/],
   ['11 MB', () => new Uint8Array(11 * 2 ** 20), /larger than 10 MB/],
@@ -112,6 +129,26 @@ test.each([
     'a cell a million rows down',
     () => workbook({ firstRow: 1e6, rows: [HEADER] }),
     /row 1,000,000/,
+  ],
+  [
+    'one long text merged over many rows',
+    () =>
+      workbook({
+        merges: ['B1:B400'],
+        rows: [['Camp', 'a'.repeat(30_000)], ...Array(399).fill(['Camp'])],
+      }),
+    /10 MB unpacked/,
+  ],
+  [
+    'many tabs that each reach far down',
+    () => workbook(...tabs(20, { firstRow: 100_000, rows: [HEADER] })),
+    /row 100,000/,
+  ],
+  ['201 tabs', () => workbook(...tabs(201, { rows: [HEADER, ...ROWS] })), /more than 200 tabs/],
+  [
+    'merges that overlap',
+    () => workbook({ merges: Array(60).fill('A1:A100000'), firstRow: 100_000, rows: ROWS }),
+    /can’t be read/,
   ],
   ['half a workbook', () => workbook({ rows: ROWS }).slice(0, 400), /can’t be read/],
 ])('a file of %s is refused with the cause', async (_, make, cause) => {

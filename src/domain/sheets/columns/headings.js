@@ -1,3 +1,4 @@
+import { SHEET_LIMITS } from '../limits.js';
 import { anyOf, wordsOf } from './words.js';
 
 const LONGEST_HEADING = 80;
@@ -51,8 +52,9 @@ const MEANINGS = [
   [
     'detail',
     3,
-    anyOf(`eligib*, requirements, amount, stipend, prize*, salary, money, cost, fee, fees,
-    location, city, venue, duration, requisitos, monto, ciudad, duración, lieu, durée, dauer, город`),
+    anyOf(`eligib*, requirements, amount, stipend, prize*, salary, compensation, money, cost, fee,
+    fees, location, place, city, venue, duration, requisitos, monto, ciudad, duración, lieu, durée,
+    dauer, город`),
   ],
   [
     'description',
@@ -93,4 +95,9 @@ export function meaningOf(heading) {
 
 /** How many of an item's fields these cells would name, as headings. */
 export const countNamedFields = (cells) =>
-  new Set(cells.map((cell) => meaningOf(cell)?.field).filter(Boolean)).size;
+  new Set(
+    cells
+      .slice(0, SHEET_LIMITS.columns)
+      .map((cell) => meaningOf(cell)?.field)
+      .filter(Boolean),
+  ).size;

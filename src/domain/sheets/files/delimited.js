@@ -7,6 +7,9 @@ import { unescapeCell } from '../writeCsv.js';
 
 const SEPARATORS = ['\t', ',', ';', '|'];
 const CHUNK_SIZE = 2 ** 18;
+// A row that spans chunks is parsed again with each of them.
+const MOST_CHUNKS = 8;
+const LONGEST_MENDED = 50_000;
 
 // The parser's own guess goes by even rows, which a title above the header upsets.
 function separatorOf(text) {
@@ -23,9 +26,13 @@ function mendQuotes(text, separator) {
   const inCell = `[^${separator}\\n]`;
   const plain = `[^"${separator}\\n]`;
   const start = `(^|[${separator}])`;
-  const opensWithQuote = new RegExp(`${start}("${plain}+" *(?! )${plain}${inCell}*)`, 'gm');
+  const some = `{0,${LONGEST_MENDED}}`;
+  const opensWithQuote = new RegExp(
+    `${start}("${plain}+" *(?! )${plain}${inCell}${some})(?!${inCell})`,
+    'gm',
+  );
   const spacedQuote = new RegExp(
-    `${start} +(?="${plain}[^"\\n]*(""[^"\\n]*)*" *([${separator}]|$))`,
+    `${start} +(?="${plain}[^"\\n]*(?:""[^"\\n]*)${some}" *([${separator}]|$))`,
     'gm',
   );
   return text
@@ -41,15 +48,16 @@ export function readDelimited(source) {
   let rowsRead = 0;
 
   function take({ data, errors }) {
-    // An error past the chunk's last whole row is met again with the next chunk.
-    const broken = errors.find((error) => error.type === 'Quotes' && error.row < data.length);
-    if (broken) {
+    // One error in an unfinished row can be only the chunk's end, cutting in after a closing quote.
+    const [broken, another] = errors;
+    if (another || broken?.row < data.length) {
       throw new SheetError(
         `Row ${rowsRead + broken.row + 1} has a stray quotation mark, so the cells after it can’t be told apart. Close it or remove it.`,
       );
     }
     for (const typed of data) {
       rowsRead += 1;
+      if (!typed.some(Boolean)) continue;
       const cells = typed.map((cell) => unescapeCell(cell).trim());
       if (cells.some(Boolean)) rows.push({ number: rowsRead, cells });
     }
@@ -60,7 +68,7 @@ export function readDelimited(source) {
     Papa.parse(mendQuotes(text, delimiter), {
       delimiter,
       newline: '\n',
-      chunkSize: CHUNK_SIZE,
+      chunkSize: Math.max(CHUNK_SIZE, Math.ceil(text.length / MOST_CHUNKS)),
       chunk(results, parser) {
         parser.pause();
         giveWay()

@@ -1,8 +1,10 @@
 // What a workbook holds besides its values, which are all that its reader gives.
 import { decodeXML } from 'entities/decode';
+import { oncePerText } from '../cells/textCell.js';
+import { requireWithin } from '../limits.js';
 
-const FILLED_CELL = /<(?:\w+:)?c\s[^<>]*?\br="(\w+)"[^<>]*[^/<>]>|<(?:\w+:)?c r="(\w+)">/g;
-const LINK_FORMULA = /\br="(\w+)"[^<>]*><(?:\w+:)?f\b[^<>]*>HYPERLINK\(([^<]*)</g;
+const ROW_OR_CELL = /<(?:\w+:)?(row|c)(\s[^<>]*)>/g;
+const LINK_FORMULA = /<(?:\w+:)?c(\s[^<>]*)><(?:\w+:)?f\b[^<>]*>HYPERLINK\(([^<]*)/g;
 
 const attributesOf = (tag) =>
   Object.fromEntries(
@@ -29,16 +31,21 @@ function stretchOf(range) {
 }
 
 function targetsOf(readPart, path) {
-  const relations = tagsIn(readPart(path.replace(/[^/]+$/, '_rels/$&.rels')), 'Relationship');
+  const relations = tagsIn(readPart(`${path.replace(/^.*\//, '$&_rels/')}.rels`), 'Relationship');
   return new Map(relations.map(({ Id, Target }) => [Id, Target]));
 }
 
 function extentOf(xml) {
-  const extent = { rows: 0, columns: 0 };
-  for (const match of xml.matchAll(FILLED_CELL)) {
-    const { row, column } = placeOf(match[1] ?? match[2]);
-    extent.rows = Math.max(extent.rows, row);
-    extent.columns = Math.max(extent.columns, column + 1);
+  const extent = { rows: 0, columns: 0, formattedRows: 0 };
+  for (const [, tag, attributes] of xml.matchAll(ROW_OR_CELL)) {
+    const reference = /\sr="(\w+)"/.exec(attributes)?.[1];
+    if (!reference) continue;
+    if (tag === 'row') extent.formattedRows = Math.max(extent.formattedRows, Number(reference));
+    else if (!attributes.endsWith('/')) {
+      const { row, column } = placeOf(reference);
+      extent.rows = Math.max(extent.rows, row);
+      extent.columns = Math.max(extent.columns, column + 1);
+    }
   }
   return extent;
 }
@@ -50,8 +57,8 @@ function linksOf(xml, targets) {
       link.ref,
       [targets.get(link['r:id']), link.location].filter(Boolean).join('#'),
     ]);
-  const computed = Array.from(xml.matchAll(LINK_FORMULA), ([, reference, values]) => [
-    reference,
+  const computed = Array.from(xml.matchAll(LINK_FORMULA), ([, attributes, values]) => [
+    attributesOf(attributes).r,
     /^"([^"]+)"\s*[,)]/.exec(decodeXML(values))?.[1],
   ]);
   return [...attached, ...computed]
@@ -62,13 +69,14 @@ function linksOf(xml, targets) {
 /** Each tab's `{ extent, merges, links }`, by its name. `readPart(path)` gives a file's text. */
 export function describeTabs(readPart) {
   const paths = targetsOf(readPart, 'xl/workbook.xml');
+  const tabs = tagsIn(readPart('xl/workbook.xml'), 'sheet');
+  requireWithin('tabs', tabs.length);
+  const describe = oncePerText((path) => {
+    const xml = readPart(path);
+    const merges = tagsIn(xml, 'mergeCell').map(({ ref }) => stretchOf(ref));
+    return { extent: extentOf(xml), merges, links: linksOf(xml, targetsOf(readPart, path)) };
+  });
   return new Map(
-    tagsIn(readPart('xl/workbook.xml'), 'sheet').map((tab) => {
-      const path = `xl/${paths.get(tab['r:id']).replace(/^\/xl\//, '')}`;
-      const xml = readPart(path);
-      const merges = tagsIn(xml, 'mergeCell').map(({ ref }) => stretchOf(ref));
-      const links = linksOf(xml, targetsOf(readPart, path));
-      return [tab.name, { extent: extentOf(xml), merges, links }];
-    }),
+    tabs.map((tab) => [tab.name, describe(`xl/${paths.get(tab['r:id']).replace(/^\/xl\//, '')}`)]),
   );
 }
