@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { withoutMarkup } from '../src/domain/item/htmlText.js';
 import { cleanItem, validateItem } from '../src/domain/item/itemRules.js';
 import { DATE_FIELDS } from '../src/domain/sheets/columns/fields.js';
 
@@ -8,6 +9,7 @@ const KNOWN_FIELDS = [...TEXT_FIELDS, 'rolling', 'links'];
 const isRecord = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);
 const isTextOrAbsent = (value) => typeof (value ?? '') === 'string';
 const isLink = (link) => isRecord(link) && isTextOrAbsent(link.label) && isTextOrAbsent(link.url);
+const contentOf = (row) => cleanItem(withoutMarkup(row));
 
 function readRows(file) {
   let rows;
@@ -28,7 +30,7 @@ function reasonToSkip(row) {
   if (!Array.isArray(links) || !links.every(isLink))
     return 'links: Must be a list of { label, url }';
 
-  const [field, message] = Object.entries(validateItem(cleanItem(row)))[0] ?? [];
+  const [field, message] = Object.entries(validateItem(contentOf(row)))[0] ?? [];
   if (!field) return undefined;
   const format = DATE_FIELDS.includes(field) ? ' (YYYY-MM-DD)' : '';
   // Without the link's position and the count of extra characters, like faults count together.
@@ -43,7 +45,7 @@ export function readJsonListings(file) {
   return {
     rows: entries.map((entry, index) => {
       const reason = reasonToSkip(entry);
-      return { number: index + 1, item: reason ? null : cleanItem(entry), problems: [reason] };
+      return { number: index + 1, item: reason ? null : contentOf(entry), problems: [reason] };
     }),
     notes: ignored.length > 0 ? [`Ignored fields: ${ignored.join(', ')}`] : [],
   };

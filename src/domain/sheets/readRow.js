@@ -1,5 +1,6 @@
+import { htmlToText, withoutMarkup } from '../item/htmlText.js';
 import { cleanItem, ITEM_LIMITS, validateItem } from '../item/itemRules.js';
-import { capitalize } from '../text.js';
+import { capitalize, cleanParagraphs } from '../text.js';
 import { labelUnder, readLinks } from './cells/linkCell.js';
 import { readDates } from './cells/rowDates.js';
 import { isBlank, oncePerText } from './cells/textCell.js';
@@ -28,6 +29,41 @@ function faultIn(item) {
     : 'Has no title';
 }
 
+// Many rows have the same dates, which are worked out once.
+function createDatesReader({ columns, choices, dateColumns, today }) {
+  const { fields, dateOrder, acceptsYears } = choices;
+  const dated = DATE_FIELDS.flatMap((field) => columnsOf(fields, field));
+  const rollingColumn = fields.indexOf('rolling');
+  const labels = fields.map((field, column) => {
+    const isOneOfSeveral = columnsOf(fields, field).length > 1;
+    return (isOneOfSeveral && asLabel(columns[column].heading)) || FIELDS[field]?.label;
+  });
+
+  const read = oncePerText((key) => {
+    const [rolling, ...texts] = JSON.parse(key);
+    const cells = { rolling, deadline: [], startDate: [], endDate: [] };
+    dated.forEach((column, index) => {
+      const [field, label, text] = [fields[column], labels[column], texts[index]];
+      if (isBlank(text)) return;
+      cells[field].push({ ...dateColumns.read(column, text, dateOrder), field, label, text });
+    });
+    return readDates(cells, { today, acceptsYears });
+  });
+  return (cells) =>
+    read(
+      JSON.stringify([
+        YES.test(cells[rollingColumn] ?? ''),
+        ...dated.map((column) => cells[column]),
+      ]),
+    );
+}
+
+function withLines(item, lines) {
+  if (lines.length === 0) return item;
+  const added = htmlToText(lines.join('\n'), { keepAddresses: true });
+  return { ...item, description: cleanParagraphs(`${item.description}\n\n${added}`) };
+}
+
 /**
  * Gives the reader of a table's rows. It makes `{ number, fault }`, or else `{ number, item, notes }`
  * with what identifies the row (`id`, `firstLinks`) and what the sheet itself `says`.
@@ -36,9 +72,7 @@ export function createRowReader({ columns, choices, dateColumns, categoryWords, 
   const at = Object.fromEntries(
     Object.keys(FIELDS).map((field) => [field, columnsOf(choices.fields, field)]),
   );
-  const dateReaders = choices.fields.map((field, column) =>
-    oncePerText((text) => ({ ...dateColumns.read(column, text, choices.dateOrder), field, text })),
-  );
+  const datesOf = createDatesReader({ columns, choices, dateColumns, today });
   const lineStarts = columns.map(({ heading }) => heading && `${asLabel(heading)}: `);
   const linkLabels = columns.map(({ name }) => labelUnder(name));
   const categories = new Map(categoryWords.map(({ key, category }) => [key, category]));
@@ -46,24 +80,14 @@ export function createRowReader({ columns, choices, dateColumns, categoryWords, 
 
   return ({ number, cells, fault }) => {
     if (fault) return { number, fault };
+    const { dates, lines, notes: dateNotes } = datesOf(cells);
     // A note with no message only records that one of the sheet's questions bears on this row.
-    const notes = [];
-    const note = (kind, message, example) => notes.push({ kind, message, example });
+    const notes = [...dateNotes];
+    const note = (kind, message) => notes.push({ kind, message });
     const cellOf = (field, nth = 0) => cells[at[field][nth]] ?? '';
-    const filled = (field) => at[field].filter((column) => !isBlank(cells[column]));
     const id = UUID.exec(cellOf('id').toLowerCase())?.[0];
-    // In Foothold's own export, "TBA" is what an editor typed.
+    // In Foothold's own export, "TBA" or "<b>" is what an editor typed.
     const textOf = (field) => (id || !isBlank(cellOf(field)) ? cellOf(field) : '');
-
-    const dateCells = { rolling: YES.test(cellOf('rolling')) };
-    for (const field of DATE_FIELDS) {
-      dateCells[field] = filled(field).map((column) => dateReaders[column](cells[column]));
-    }
-    const { dates, lines } = readDates(
-      dateCells,
-      { today, acceptsYears: choices.acceptsYears },
-      note,
-    );
 
     const linkCells = at.link.map((column, nth) => ({
       text: cells[column],
@@ -72,7 +96,8 @@ export function createRowReader({ columns, choices, dateColumns, categoryWords, 
     }));
     const { links, firstLinks } = readLinks(linkCells, choices, note);
 
-    const details = filled('detail')
+    const details = at.detail
+      .filter((column) => !isBlank(cells[column]))
       .map((column) => lineStarts[column] + cells[column])
       .sort();
     const category = categoryOf(cellOf('category'));
@@ -80,18 +105,20 @@ export function createRowReader({ columns, choices, dateColumns, categoryWords, 
     if (columns.length > 3 && cells.filter(Boolean).length === 1) {
       note('look', 'Has only a title, so it may be a heading or a total');
     }
-    const item = cleanItem({
+    const raw = {
       title: textOf('title'),
       category: category ?? choices.category,
       organizer: textOf('organizer'),
-      description: [textOf('description'), [...details, ...lines].join('\n')].join('\n\n'),
+      description: textOf('description'),
       ...dates,
       links,
-    });
+    };
+    const content = cleanItem(id ? raw : withoutMarkup(raw));
+    const item = withLines(content, [...details, ...lines]);
     const says = {
       category: Boolean(category),
       categoryWord: cellOf('category'),
-      description: Boolean(textOf('description')),
+      description: Boolean(content.description),
       labels: links.map(({ isLabelled }) => isLabelled),
     };
     const itemFault = faultIn(item);

@@ -33,7 +33,7 @@ export function guessChoices(tab, hasHeader) {
 function questionsIn(rows) {
   const questions = {};
   for (const kind of ['category', 'order', 'year', 'http']) {
-    const notes = rows.flatMap((row) => row.notes?.find((note) => note.kind === kind) ?? []);
+    const notes = rows.map((row) => row.notes?.find((note) => note.kind === kind)).filter(Boolean);
     if (notes.length > 0) questions[kind] = { count: notes.length, ...notes[0].example };
   }
   return questions;

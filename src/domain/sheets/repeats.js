@@ -10,24 +10,27 @@ function describeRepeat(first, row) {
   return `Repeats row ${first.number}${but}`;
 }
 
+const contentOf = ({ item }, link) =>
+  [foldText(item.title), foldText(item.organizer ?? ''), link].join('\n');
+
 /** Gives a check to pass each row through in turn. It refuses a repeat, and marks a shared link. */
 export function createRepeatCheck() {
   const byIdentity = new Map();
   const byLink = new Map();
-  const foldOrganizer = oncePerText(foldText);
 
   return (row) => {
     if (row.fault) return row;
-    const { title, organizer } = row.item;
     const link = linkKey(row.firstLinks[0]);
-    const content = [foldText(title), foldOrganizer(organizer ?? ''), link].join('\n');
-    const first = byIdentity.get(row.id ?? content);
-    if (first) return { number: row.number, title, fault: describeRepeat(first, row) };
-    byIdentity.set(content, row);
-    if (row.id) byIdentity.set(row.id, row);
+    const sharer = byLink.get(link);
+    // Folding is slow, so words are compared only once two rows have the same link, or none.
+    if (sharer) byIdentity.set(contentOf(sharer, link), sharer);
+    const identities = [row.id, sharer && contentOf(row, link)].filter(Boolean);
+    const first = byIdentity.get(identities[0]);
+    if (first)
+      return { number: row.number, title: row.item.title, fault: describeRepeat(first, row) };
 
-    if (byLink.has(link)) return { ...row, sharesLinkWith: byLink.get(link) };
-    if (link) byLink.set(link, row.number);
-    return row;
+    identities.forEach((identity) => byIdentity.set(identity, row));
+    if (!sharer) byLink.set(link, row);
+    return sharer && link ? { ...row, sharesLinkWith: sharer.number } : row;
   };
 }

@@ -31,6 +31,10 @@ test.each([
   '2027-03-02T23:59:00-08:00',
   '2027-03-02T00:00:00.000Z',
   '2027-03-02 5 PM ET',
+  '2027-03-02 5:00 PM (EST)',
+  'rolling until 2027-03-02',
+  'from 1 February to 2 March 2027',
+  '2027-02-01 ~ 2027-03-02',
   'March 2nd, 2027',
   'MARCH 2 2027',
   '2 March 2027 (17:00 local)',
@@ -85,6 +89,10 @@ describe('the order of day and month', () => {
     expect(mixed.questions.order.count).toBe(1);
   });
 
+  test('is asked of a date with no year, with or without a time', async () => {
+    expect((await withDeadlines(['3/4', '3/4 5pm'])).questions.order.count).toBe(2);
+  });
+
   test('is taken from another date column, or from the heading', async () => {
     expect(
       deadlinesOf(await withCells(['Deadline', 'Start'], [['04.08.2027', '25.09.2027']])),
@@ -110,6 +118,12 @@ test.each([
   ['Letter 2026-12-01, application 2027-03-01', '2027-03-01'],
   ['March 1 and April 1, 2027', '2027-03-01'],
   ['Opens 2027-03-15', '2027-03-15'],
+  ['from 15 March 2027', '2027-03-15'],
+  ['Rolling from 2027-03-15', '2027-03-15'],
+  ['est 2027-03-15', '2027-03-15'],
+  ['15 March 2027 (est.)', '2027-03-15'],
+  ['~15 March 2027', '2027-03-15'],
+  ['2027-03-15?', '2027-03-15'],
   ['2026-11-01; 2026-12-01', '2026-12-01'],
 ])('%s gives %s, is marked for a look, and keeps its words', async (cell, deadline) => {
   const { item, problems } = await rowWith(cell);
@@ -117,12 +131,25 @@ test.each([
   expect(problems[0]).toMatch(/^Check the deadline/);
 });
 
-test.each(['Rolling', 'rolling, all year', 'Open until filled', 'Year-round'])(
-  '%s is a rolling item',
+test.each([
+  'Rolling',
+  'rolling, all year',
+  'Open until filled',
+  'Year-round',
+  'Applications accepted on a rolling basis',
+])('%s is a rolling item', async (cell) => {
+  expect(await rowWith(cell)).toMatchObject({
+    item: { rolling: true, deadline: null },
+    problems: [],
+  });
+});
+
+test.each(['Rolling until March 2027', 'No deadline announced yet', 'Rolling (paused)'])(
+  '%s is rolling, is marked for a look, and keeps its words',
   async (cell) => {
     expect(await rowWith(cell)).toMatchObject({
-      item: { rolling: true, deadline: null },
-      problems: [],
+      item: { rolling: true, description: `Labs.\n\nDeadline: ${cell}` },
+      problems: [`Check that it is rolling: the sheet says “${cell}”`],
     });
   },
 );
@@ -147,6 +174,8 @@ test.each([
   '5 days ago',
   '1767225600',
   '2027-28',
+  'Closed',
+  'Round 1: 3/4',
 ])('%s is named, and never read as some other day', async (cell) => {
   const { item, problems } = await rowWith(cell, { acceptsYears: true });
   expect(item.deadline).toBeNull();
@@ -163,6 +192,22 @@ test.each([
   expect((await withCells(['Dates'], [[cell]])).rows).toMatchObject([
     { item: { startDate, endDate }, problems: [] },
   ]);
+});
+
+test('"until" a day is no start date without a look', async () => {
+  const [{ problems }] = (await withCells(['Dates'], [['until 2 March 2027']])).rows;
+  expect(problems).toEqual([expect.stringMatching(/^Check the start date/)]);
+});
+
+test('of several deadlines, the description says which is which', async () => {
+  const headings = ['Spring deadline', 'autumn_deadline'];
+  expect((await withCells(headings, [['2027-03-01', '2027-10-01']])).items).toMatchObject([
+    { deadline: '2027-03-01', description: 'Labs.\n\nAutumn deadline: 2027-10-01' },
+  ]);
+});
+
+test('bare numbers are dates only under a heading that says so', async () => {
+  expect(deadlinesOf(await withCells(['Budget'], [['50000'], ['48000']]))).toEqual([null, null]);
 });
 
 test('an end before the start is left out and named', async () => {

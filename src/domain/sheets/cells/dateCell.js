@@ -15,10 +15,16 @@ const YEAR_FIRST = /\b(\d{4})(?:[-/年년]|\.) ?(\d\d?)(?:[-/月월]|\.) ?(\d\d?
 const YEAR_LAST = /\b(\d\d?) ?([-/.]) ?(\d\d?) ?\2 ?(\d{4}|\d\d)\b/g;
 const SHORT_YEAR = /'(?=\d\d\b)/g;
 const DAYS_OF_ONE_MONTH = /^(\d\d?)\.? ?- ?(\d\d?)([./]\d\d?[./]\d{4})/;
-const NO_YEAR = /^(\d\d?)[/.](\d\d?)\.?$/;
+const NO_YEAR = /^(\d\d?)[/.](\d\d?)\.?(?![^ ,])/;
+const MONTH_NAME = /jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec/i;
 const ROLLING =
   /\b(rolling|ongoing|continuous(ly)?|year.round|all year|any ?time|until filled|always open|no deadline)\b/;
 const NOT_ROLLING = /\b(not|non|no).rolling/;
+const WITH_ROLLING = /\b(a|are|open|accepted|admissions?|applications?|apply)\b/g;
+// Beside a time, "est" is a zone.
+const DOUBT = /\?|^~|^(?!.*(\d:\d|\d ?[ap]\.?m|noon|midnight)).*\best\b/;
+const OPENING = /\bfrom\b/;
+const CLOSING = /\b(by|to|until|due|deadline|closes?)\b/;
 // Words that add nothing to a date.
 const FILLER =
   /\b(at|by|on|to|of|the|from|until|due|deadline|closes?|basis|local|time|noon|midnight|aoe|utc|gmt|[ecmp][sd]?t|[ce]es?t|[bij]st|eastern|central|pacific|(mon|tues?|wed(nes)?|thu(rs)?|fri|sat(ur)?|sun)(day)?)\b|г\.|[\s!-/:-@[-`{-~]/g;
@@ -26,8 +32,8 @@ const FILLER =
 const partsOf = (year, month, day) => ({ year: +year, month: +month, day: +day });
 const fullYear = (digits) => Number(digits.padStart(4, '20'));
 
-function spellOut(cell) {
-  const text = foldText(cell).replace(TIME, ' ').replace(SHORT_YEAR, '20');
+function spellOut(folded) {
+  const text = folded.replace(TIME, ' ').replace(SHORT_YEAR, '20');
   return withEnglishMonths(text.replace(DAYS_OF_ONE_MONTH, '$1$3 - $2$3'));
 }
 
@@ -39,14 +45,16 @@ function partsFromChrono(known) {
 /**
  * The dates that a cell mentions, in its order. Each is `{ year, month, day }`, or `{ year, pair }`
  * for two numbers that its column must put in order; the year can be missing. `opensRange` marks
- * the first of "9–11 March", and `saysMore` a cell with other words.
+ * the first of "9–11 March", `opens` and `closes` a cell that says "from" or "until", and
+ * `saysMore` one with other words or a doubt.
  */
 export function readDateCell(cell) {
   const plain = ISO_DAY.exec(DAY_COUNT.test(cell) ? shiftDay(DAY_ZERO, parseInt(cell, 10)) : cell);
   if (plain) return { mentions: [partsOf(...plain.slice(1))], rolling: false, saysMore: false };
   if (cell.length > LONGEST_CELL) return { mentions: [], rolling: false, saysMore: true };
 
-  const text = spellOut(cell);
+  const folded = foldText(cell);
+  const text = spellOut(folded);
   const found = [];
   let rest = text;
   function take(at, length, ...dates) {
@@ -62,7 +70,9 @@ export function readDateCell(cell) {
     pair: [+a, +b],
   }));
   takeAll([NO_YEAR.exec(rest)].filter(Boolean), (a, b) => ({ pair: [+a, +b] }));
-  for (const { index, text: words, start, end } of /\d/.test(rest) ? strict.parse(rest) : []) {
+  // Chrono would take any numbers that are left for month first.
+  const spelled = /\d/.test(rest) && MONTH_NAME.test(rest) ? strict.parse(rest) : [];
+  for (const { index, text: words, start, end } of spelled) {
     // Chrono also reads "in 3 days", from the day of the import.
     if (!start.isCertain('day') || /\b(days?|weeks?|months?|years?|hours?)\b/.test(words)) continue;
     take(index, words.length, ...[start, end].filter(Boolean).map(partsFromChrono));
@@ -72,19 +82,25 @@ export function readDateCell(cell) {
   const joins = (first, next) =>
     next?.from === first.from ||
     (next && /^\s*(-|~|to|until|through)\s*$/.test(text.slice(first.to, next.from)));
+  const rolling = ROLLING.test(rest) && !NOT_ROLLING.test(rest);
+  const words = rolling
+    ? rest.replace(new RegExp(ROLLING, 'g'), '').replace(WITH_ROLLING, '')
+    : rest;
   return {
     mentions: found.map((first, index) => ({
       ...first.date,
       opensRange: joins(first, found[index + 1]),
     })),
-    rolling: ROLLING.test(rest) && !NOT_ROLLING.test(rest),
-    saysMore: rest.replace(new RegExp(ROLLING, 'g'), '').replace(FILLER, '') !== '',
+    rolling,
+    opens: OPENING.test(words),
+    closes: CLOSING.test(words),
+    saysMore: words.replace(FILLER, '') !== '' || DOUBT.test(folded),
   };
 }
 
+/** Whether a cell is a date whatever its heading. By themselves, 2.5 and 50000 are numbers. */
 export function isPlainDate(cell) {
-  if (cell.length > 60 || !/\d/.test(cell)) return false;
+  if (cell.length > 60 || !/\d/.test(cell) || /^\d+([.,]\d+)?$/.test(cell)) return false;
   const { mentions, saysMore } = readDateCell(cell);
-  // By itself, 2.5 is more often a number.
   return !saysMore && mentions.some(({ year, pair }) => year || !pair);
 }

@@ -4,24 +4,29 @@ import { nextSuchDay } from './dateColumns.js';
 import { quote } from './textCell.js';
 
 const NAMES_A_TIME =
-  /[\d\u0660-\u0669\u06f0-\u06f9]|\b(jan|feb|march|apr|may\b(?! [a-z])|june|july|aug|sept|oct|nov|decem|spring|summer|fall|autumn|winter)/i;
+  /[\d\u0660-\u0669\u06f0-\u06f9]|\b(jan|feb|march|apr|may\b(?! [a-z])|june|july|aug|sept|oct|nov|decem|spring|summer|fall|autumn|winter|closed|cancel|expired|passed)/i;
 
 const spell = ({ day, month }) => `${day} ${monthOf(`2000-${String(month).padStart(2, '0')}`)}`;
 const isRange = ({ dates }) => dates.length === 2 && dates[0].opensRange;
-const isPlain = (cell) => !cell.saysMore && (cell.dates.length === 1 || isRange(cell));
+const namesOtherEnd = (cell) => (cell.field === 'startDate' ? cell.closes : cell.opens);
+const isPlain = (cell) =>
+  !cell.saysMore && (isRange(cell) || (cell.dates.length === 1 && !namesOtherEnd(cell)));
+const isRolling = (cell) => cell.rolling && cell.dates.length === 0 && !cell.unsure;
 const earliestAhead = (days, today) => days.filter((day) => day >= today).sort()[0];
 const latest = (days) => [...days].sort().at(-1);
 
 /**
- * A row's dates, from its filled date cells by field. `lines` are the cells that say more than
- * those dates do, for the description.
+ * A row's `dates` and the `notes` on them, from its filled date cells by field. `lines` are the
+ * cells that say more than those dates do, for the description.
  */
-export function readDates(cells, { today, acceptsYears }, note) {
+export function readDates(cells, { today, acceptsYears }) {
+  const notes = [];
+  const note = (kind, message, example) => notes.push({ kind, message, example });
   const lines = new Set();
-  const keepWords = (cell) => lines.add(`${FIELDS[cell.field].label}: ${cell.text}`);
+  const keepWords = (cell) => lines.add(`${cell.label}: ${cell.text}`);
 
   function leaveOut(cell, kind, reason, extra) {
-    note(kind, `${FIELDS[cell.field].label} ${quote(cell.text)} ${reason}`, extra);
+    note(kind, `${cell.label} ${quote(cell.text)} ${reason}`, extra);
     keepWords(cell);
     return [];
   }
@@ -38,9 +43,9 @@ export function readDates(cells, { today, acceptsYears }, note) {
     }
     if (question) note('order', null, question);
     if (cell.dates.length === 0) {
-      if (!NAMES_A_TIME.test(cell.text)) return [];
-      if (!cell.rolling) return leaveOut(cell, 'look', 'is left out: it names no real day');
-      keepWords(cell);
+      if (cell.rolling && cell.saysMore) keepWords(cell);
+      if (cell.rolling || !NAMES_A_TIME.test(cell.text)) return [];
+      return leaveOut(cell, 'look', 'is left out: it names no real day');
     }
     if (cell.dates.every(({ on }) => on)) return cell.dates.map(({ on }) => on);
 
@@ -99,9 +104,10 @@ export function readDates(cells, { today, acceptsYears }, note) {
     endDate = null;
   }
 
-  const rolling =
-    !deadline &&
-    (cells.rolling ||
-      cells.deadline.some((cell) => cell.rolling && cell.dates.length === 0 && !cell.unsure));
-  return { dates: { deadline, startDate, endDate, rolling }, lines: [...lines] };
+  const standing = cells.deadline.filter(isRolling);
+  const rolling = !deadline && (cells.rolling || standing.length > 0);
+  const hedged = standing.find((cell) => cell.saysMore);
+  if (rolling && hedged)
+    note('look', `Check that it is rolling: the sheet says ${quote(hedged.text)}`);
+  return { dates: { deadline, startDate, endDate, rolling }, lines: [...lines], notes };
 }
