@@ -1,7 +1,6 @@
 import { foldText } from '../feed/search.js';
 import { linkKey } from '../item/linkKey.js';
 import { listInWords } from '../text.js';
-import { oncePerText } from './cells/textCell.js';
 import { changesBetween } from './updates.js';
 
 function describeRepeat(first, row) {

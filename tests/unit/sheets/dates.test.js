@@ -31,6 +31,7 @@ test.each([
   '2027-03-02T23:59:00-08:00',
   '2027-03-02T00:00:00.000Z',
   '2027-03-02 5 PM ET',
+  '2027-03-02 EST',
   '2027-03-02 5:00 PM (EST)',
   'rolling until 2027-03-02',
   'from 1 February to 2 March 2027',
@@ -89,8 +90,12 @@ describe('the order of day and month', () => {
     expect(mixed.questions.order.count).toBe(1);
   });
 
-  test('is asked of a date with no year, with or without a time', async () => {
-    expect((await withDeadlines(['3/4', '3/4 5pm'])).questions.order.count).toBe(2);
+  test('is asked of a date with no year, whatever stands beside it', async () => {
+    expect((await withDeadlines(['3/4', 'Thu 3/4 5pm', '3/4-5/6'])).questions.order.count).toBe(3);
+  });
+
+  test('is not taken from numbers that are no date', async () => {
+    expect(deadlinesOf(await withDeadlines(['3/4/2027', '24/7 online']))).toEqual([null, null]);
   });
 
   test('is taken from another date column, or from the heading', async () => {

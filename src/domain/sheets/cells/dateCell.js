@@ -15,14 +15,14 @@ const YEAR_FIRST = /\b(\d{4})(?:[-/年년]|\.) ?(\d\d?)(?:[-/月월]|\.) ?(\d\d?
 const YEAR_LAST = /\b(\d\d?) ?([-/.]) ?(\d\d?) ?\2 ?(\d{4}|\d\d)\b/g;
 const SHORT_YEAR = /'(?=\d\d\b)/g;
 const DAYS_OF_ONE_MONTH = /^(\d\d?)\.? ?- ?(\d\d?)([./]\d\d?[./]\d{4})/;
-const NO_YEAR = /^(\d\d?)[/.](\d\d?)\.?(?![^ ,])/;
+const NO_YEAR = /\b(\d\d?)[/.](\d\d?)\b/g;
 const MONTH_NAME = /jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec/i;
 const ROLLING =
   /\b(rolling|ongoing|continuous(ly)?|year.round|all year|any ?time|until filled|always open|no deadline)\b/;
 const NOT_ROLLING = /\b(not|non|no).rolling/;
 const WITH_ROLLING = /\b(a|are|open|accepted|admissions?|applications?|apply)\b/g;
-// Beside a time, "est" is a zone.
-const DOUBT = /\?|^~|^(?!.*(\d:\d|\d ?[ap]\.?m|noon|midnight)).*\best\b/;
+// Beside a time, or bare at the end, "est" is a zone.
+const DOUBT = /\?|^~|^(?!.*(\d:\d|\d ?[ap]\.?m|noon|midnight)).*\best\b./;
 const OPENING = /\bfrom\b/;
 const CLOSING = /\b(by|to|until|due|deadline|closes?)\b/;
 // Words that add nothing to a date.
@@ -30,6 +30,7 @@ const FILLER =
   /\b(at|by|on|to|of|the|from|until|due|deadline|closes?|basis|local|time|noon|midnight|aoe|utc|gmt|[ecmp][sd]?t|[ce]es?t|[bij]st|eastern|central|pacific|(mon|tues?|wed(nes)?|thu(rs)?|fri|sat(ur)?|sun)(day)?)\b|г\.|[\s!-/:-@[-`{-~]/g;
 
 const partsOf = (year, month, day) => ({ year: +year, month: +month, day: +day });
+const isFiller = (text) => text.replace(FILLER, '') === '';
 const fullYear = (digits) => Number(digits.padStart(4, '20'));
 
 function spellOut(folded) {
@@ -69,7 +70,10 @@ export function readDateCell(cell) {
     year: fullYear(year),
     pair: [+a, +b],
   }));
-  takeAll([NO_YEAR.exec(rest)].filter(Boolean), (a, b) => ({ pair: [+a, +b] }));
+  // Among words or other dates, 24/7 and 17.30 are no days.
+  if (found.length === 0 && isFiller(rest.replace(NO_YEAR, ''))) {
+    takeAll([...rest.matchAll(NO_YEAR)], (a, b) => ({ pair: [+a, +b] }));
+  }
   // Chrono would take any numbers that are left for month first.
   const spelled = /\d/.test(rest) && MONTH_NAME.test(rest) ? strict.parse(rest) : [];
   for (const { index, text: words, start, end } of spelled) {
@@ -94,7 +98,7 @@ export function readDateCell(cell) {
     rolling,
     opens: OPENING.test(words),
     closes: CLOSING.test(words),
-    saysMore: words.replace(FILLER, '') !== '' || DOUBT.test(folded),
+    saysMore: !isFiller(words) || DOUBT.test(folded),
   };
 }
 
