@@ -27,7 +27,8 @@ async function store(rows, options, today) {
     const chosen = planned.filter(({ action }) => options.update || action !== 'update');
     const { run, total, outcome } = createStoring(chosen, server, randomUUID);
     await run((done) => done < total && console.error(`Stored ${done} of ${total}`));
-    if (outcome.updated.length > 0) {
+    // Also with nothing left to update: a run that stopped part way has notices waiting.
+    if (options.update) {
       await postToFunction(project, 'continue-delivery', { apikey: project.secretKey });
     }
     const refused = new Map(outcome.refused.map((row) => [row.number, row]));

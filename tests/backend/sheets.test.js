@@ -143,6 +143,19 @@ describe('an update', () => {
     expect((await store(rows)).updated).toEqual([await readItem(editor.client, item)]);
   });
 
+  test('takes a description of empty markup for a blank', async () => {
+    const { id, title } = await insertItem();
+    const rows = await plan(oneRow({ 'Foothold id': id, Title: title, Description: '<p></p>' }));
+    expect(actionsOf(rows)).toEqual(['same']);
+  });
+
+  test('cannot take a published item’s last link', async () => {
+    const item = await insertItem({ links });
+    await expect(server.updateItems([{ ...item, links: [] }])).rejects.toMatchObject({
+      code: BROKEN_RULE,
+    });
+  });
+
   test('overwrites no colleague’s edit, and revives no deleted item', async () => {
     const items = await insertItems([{}, {}]);
     const rows = await plan(
