@@ -22,6 +22,7 @@ function decoded(decode, text) {
 }
 
 const unescaped = (text) => decoded(decodeURIComponent, text);
+const withoutEndSlashes = (text) => text.replace(/(^|[^/])\/+$/, '$1');
 
 /** What two addresses of one page have in common. */
 export function linkKey(url) {
@@ -37,8 +38,8 @@ export function linkKey(url) {
   const place = unescaped(fragment);
   return [
     labels.map((label) => decoded(punycode.toUnicode, label)).join('.'),
-    unescaped(path).replace(/(\/(apply|application))?\/*$/, ''),
+    withoutEndSlashes(unescaped(path)).replace(/\/(apply|application)$/, ''),
     parameters.length > 0 ? `?${parameters.sort().join('&')}` : '',
-    TELLING_FRAGMENT.test(place) ? `#${place.replace(/\/+$/, '')}` : '',
+    TELLING_FRAGMENT.test(place) ? `#${withoutEndSlashes(place)}` : '',
   ].join('');
 }

@@ -4,6 +4,7 @@ export const URL_LIMIT = { max: 2048 };
 
 const OPENERS = /^[\s([{<"'“”‘’«]+/;
 const SENTENCE_ENDS = ' .,;:!…。>"\'“”‘’»';
+const LONGEST_ENDING = 20;
 const BRACKETS = { ')': '(', ']': '[', '}': '{' };
 const MARKDOWN_LINK = /^\[[^\]]*\](?=\()/;
 const DIRECTION_MARKS = /[\u061c\u200e\u200f]/g;
@@ -25,7 +26,8 @@ export function cleanUrl(text) {
   let url = cleanLine(text).replace(DIRECTION_MARKS, '');
   if (url.length > 2 * URL_LIMIT.max) return url;
   url = url.replace(MARKDOWN_LINK, '').replace(OPENERS, '');
-  while (endsOutsideAddress(url)) url = url.slice(0, -1);
+  for (let cut = 0; cut < LONGEST_ENDING && endsOutsideAddress(url); cut += 1)
+    url = url.slice(0, -1);
   if (BARE_ADDRESS.test(url) && !FILE_NAME.test(url)) return `https://${url.replace(/^\/\//, '')}`;
   return url.replace(/^https?:/i, (scheme) => scheme.toLowerCase());
 }
