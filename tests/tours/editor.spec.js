@@ -107,6 +107,7 @@ takeTours({
 
     await app.open('/editor/new');
     await app.press('Grant');
+    await app.fill({ Description: '<p>Two&nbsp;weeks</p><ul><li>Labs</li></ul>' });
     await app.press('Publish');
     await app.sees('Enter a title');
     await visit('editor-errors');

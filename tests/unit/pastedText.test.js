@@ -1,13 +1,17 @@
+import { withoutMarkup, withPasteAsText } from '../../src/domain/item/htmlText.js';
 import { cleanItem, validateItem } from '../../src/domain/item/itemRules.js';
 import { cleanUrl, isInsecure, urlError, withHttps } from '../../src/domain/item/links.js';
 
-const description = (text) => cleanItem({ description: text }).description;
+const description = (text) => cleanItem(withoutMarkup({ description: text })).description;
 const title = (text) => cleanItem({ title: text }).title;
 
 test.each([
   ['<p>Two&nbsp;weeks</p><ul><li>Labs</li></ul>', 'Two weeks\n• Labs'],
   ['<ul>\n <li><p>One</p></li>\n <li>Two</li>\n</ul><p>End</p>', '• One\n• Two\n\nEnd'],
   ['<DIV>One</DIV><div>Two<br/>Three</div>', 'One\nTwo\nThree'],
+  ['Boston<br>or remote</br>Paris <br> Rome', 'Boston\nor remote\nParis\nRome'],
+  ['<b>Note: </b> apply early', 'Note: apply early'],
+  ['<p>Close it with &lt;/div&gt; too</p>', 'Close it with </div> too'],
   ['<style>p{}</style><!-- x --><p>R&amp;D</p><script>alert(1)</script>', 'R&D'],
   ['&lt;p&gt;Escaped &amp;amp; sent&lt;/p&gt;', 'Escaped & sent'],
   ['<p>Use the &lt;div&gt; tag</p>', 'Use the <div> tag'],
@@ -23,10 +27,27 @@ test.each([
   'a < b and b > c',
   'javascript:alert(1)',
   'List<T>, and the <p> tag',
+  'Why a stray </div> breaks a page',
+  'Wrap it in <div> and </div>, then add `<br>`.',
+  'Use <br> for a new line',
   'Write to <office@example.org>',
   'https://a.org/?a=1&copy=2&reg=3',
   'Two  spaces\n\n\n  and an indent',
 ])('%j is prose, and is kept as typed', (text) => expect(description(text)).toBe(text));
+
+test('markup that shows markup keeps it', () => {
+  expect(description('<p>Write &lt;b&gt;bold&lt;/b&gt;</p>')).toBe('Write <b>bold</b>');
+});
+
+test('in a field only a paste is read as markup, and what is typed is stored as typed', () => {
+  const lesson = 'Write <b>bold</b><br>&amp; more';
+  const typed = [...lesson].reduce((text, key) => withPasteAsText(text, text + key), '');
+  expect(cleanItem({ title: typed, description: typed })).toMatchObject({
+    title: lesson,
+    description: lesson,
+  });
+  expect(withPasteAsText(`${typed}.`, `${typed} <i>for $1</i>.`)).toBe(`${lesson} for $1.`);
+});
 
 test.each(['\u200b\u200b\u200b', '\u200d\u200c\u200f', '\u3164\u3164\u3164'])(
   'a title that shows nothing is empty (%#)',

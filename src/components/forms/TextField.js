@@ -4,8 +4,21 @@ import { Field } from './Field';
 import { IconButton } from '../ui/controls/IconButton';
 import { InputBox } from './InputBox';
 
-/** The return key moves to the field named `next`, or else calls `onSubmit`. */
-export function TextField({ name, label, optional, limit, secret, next, onSubmit, ...inputProps }) {
+/**
+ * The return key moves to the field named `next`, or else calls `onSubmit`. `revise(typed, before)`
+ * gives the text to keep after an edit.
+ */
+export function TextField({
+  name,
+  label,
+  optional,
+  limit,
+  secret,
+  next,
+  onSubmit,
+  revise = (typed) => typed,
+  ...inputProps
+}) {
   const { setFocus } = useFormContext();
   const input = useRef(null);
   const [shown, setShown] = useState(false);
@@ -32,7 +45,7 @@ export function TextField({ name, label, optional, limit, secret, next, onSubmit
           {...control}
           {...returnKey}
           {...inputProps}
-          onChangeText={onChange}
+          onChangeText={(typed) => onChange(revise(typed, control.value))}
           secureTextEntry={secret && !shown}
           after={showButton}
         />

@@ -1,6 +1,5 @@
 import { CATEGORIES } from '../categories.js';
 import { isDay } from '../dates.js';
-import { htmlToText } from './htmlText.js';
 import { cleanUrl, urlError } from './links.js';
 import { cleanLine, cleanParagraphs, lengthError, onlyErrors } from '../text.js';
 
@@ -12,21 +11,19 @@ export const ITEM_LIMITS = {
   linkLabel: { min: 1, max: 40 },
 };
 
-const plainLine = (text) => cleanLine(htmlToText(text));
-
-/** An item's content as it is stored: plain text, trimmed, with null for what was left out. */
+/** An item's content as it is stored: trimmed, with null for what was left out. */
 export function cleanItem(raw) {
   return {
-    title: plainLine(raw.title),
+    title: cleanLine(raw.title),
     category: cleanLine(raw.category).toLowerCase() || null,
-    description: cleanParagraphs(htmlToText(raw.description, { keepAddresses: true })),
-    organizer: plainLine(raw.organizer) || null,
+    description: cleanParagraphs(raw.description),
+    organizer: cleanLine(raw.organizer) || null,
     startDate: cleanLine(raw.startDate) || null,
     endDate: cleanLine(raw.endDate) || null,
     deadline: cleanLine(raw.deadline) || null,
     rolling: raw.rolling === true,
     links: (raw.links ?? []).map((link) => ({
-      label: plainLine(link.label),
+      label: cleanLine(link.label),
       url: cleanUrl(link.url),
     })),
   };

@@ -1,24 +1,20 @@
 import { StyleSheet } from 'react-native';
 import { space } from '../../../config/theme';
-import { htmlToText } from '../../../domain/item/htmlText';
 import { ITEM_LIMITS } from '../../../domain/item/itemRules';
 import { Field } from '../../forms/Field';
 import { CategoryGrid } from '../../item/CategoryGrid';
 import { Card } from '../../ui/content/Card';
 import { DateFields } from './DateFields';
 import { LinkFields } from './LinkFields';
-import { TidyField } from './TidyField';
-
-const descriptionText = (typed) => htmlToText(typed, { keepAddresses: true });
+import { PlainTextField } from './PlainTextField';
 
 export function ItemFields({ itemId, stored, autoFocus }) {
   return (
     <>
       <Card style={styles.fields}>
-        <TidyField
+        <PlainTextField
           name="title"
           label="Title"
-          tidy={htmlToText}
           limit={ITEM_LIMITS.title}
           next="description"
           autoFocus={autoFocus}
@@ -28,21 +24,15 @@ export function ItemFields({ itemId, stored, autoFocus }) {
             <CategoryGrid isSelected={(category) => category === value} onPress={onChange} />
           )}
         </Field>
-        <TidyField
+        <PlainTextField
           name="description"
           label="Description"
-          tidy={descriptionText}
+          keepAddresses
           placeholder="Who it is for, what it offers, how to apply"
           limit={ITEM_LIMITS.description}
           multiline
         />
-        <TidyField
-          name="organizer"
-          label="Organizer"
-          tidy={htmlToText}
-          optional
-          limit={ITEM_LIMITS.organizer}
-        />
+        <PlainTextField name="organizer" label="Organizer" optional limit={ITEM_LIMITS.organizer} />
       </Card>
       <DateFields />
       <LinkFields itemId={itemId} stored={stored} />

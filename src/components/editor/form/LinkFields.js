@@ -9,7 +9,7 @@ import { Banner } from '../../ui/feedback/Banner';
 import { Button } from '../../ui/controls/Button';
 import { Card } from '../../ui/content/Card';
 import { TextField } from '../../forms/TextField';
-import { TidyField } from './TidyField';
+import { PlainTextField } from './PlainTextField';
 
 // Drawing a paste of megabytes would freeze the form. This much of it is still refused.
 const LONGEST_SHOWN = 4 * URL_LIMIT.max;
@@ -18,27 +18,33 @@ function LinkField({ index, itemId, stored, onRemove }) {
   const name = `links.${index}`;
   const title = `Link ${index + 1}`;
   const { setValue } = useFormContext();
-  const url = cleanUrl(useWatch({ name: `${name}.url` }));
+  const typed = useWatch({ name: `${name}.url` });
+  const url = cleanUrl(typed);
   const listedAs = useLinkDuplicate(url, itemId);
   const handleUseHttps = () => setValue(`${name}.url`, withHttps(url), { shouldValidate: true });
+
+  function showCleanUrl() {
+    if (url !== typed && !hasLink(stored, typed)) setValue(`${name}.url`, url);
+  }
+
   return (
     <View style={styles.link}>
-      <TextField
+      <PlainTextField
         name={`${name}.label`}
         label={`${title} label`}
         placeholder={DEFAULT_LINK_LABEL}
         limit={ITEM_LIMITS.linkLabel}
         next={`${name}.url`}
       />
-      <TidyField
+      <TextField
         name={`${name}.url`}
-        tidy={(typed) => (hasLink(stored, typed) ? typed : cleanUrl(typed))}
         label={`${title} URL`}
         placeholder="https://"
         inputMode="url"
         maxLength={LONGEST_SHOWN}
         autoCapitalize="none"
         autoCorrect={false}
+        onBlur={showCleanUrl}
       />
       {isInsecure(url) && (
         <Banner
