@@ -6,10 +6,12 @@ begin
   perform private.require_within('The number of items', cardinality(p_ids), 10000);
   perform private.require_editor();
   return json_build_object('items', array(
-    select json_build_object('id', id, 'title', title, 'status', status, 'refusal', refusal)
+    select json_build_object(
+      'id', id, 'title', title, 'status', status, 'deadline', deadline, 'endDate', end_date,
+      'lacks', coalesce((select lacks from private.draft_readiness where id = asked.id), '{}')
+    )
     from unnest(p_ids) with ordinality asked (id, place)
     join public.opportunities using (id)
-    left join private.draft_readiness using (id)
     order by place
   ));
 end;

@@ -148,9 +148,7 @@ describe('the list', () => {
     expect(idsOf(ready).sort()).toEqual(idsOf(drafts.slice(0, 3)).sort());
     expect(await call('editor_counts')).toMatchObject({ draft: 9, ready: 3 });
     const { items } = await call('review_opportunities', { p_ids: idsOf(drafts) });
-    expect(items.map(({ refusal }) => refusal)).toEqual(
-      drafts.map((item) => draftLacks(item, today)[0] ?? null),
-    );
+    expect(items.map(({ lacks }) => lacks)).toEqual(drafts.map((item) => draftLacks(item, today)));
   });
 
   test('gives every id that matches, 10,000 at a time', async () => {

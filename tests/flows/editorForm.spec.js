@@ -190,6 +190,19 @@ test('a rolling item with pasted text is tidied in sight, and the next form open
   ]);
 });
 
+test('markup that is typed, or kept as pasted, is stored as text', async ({ app }) => {
+  const [title, description] = ['Using <b>tags</b>', '<p>One&nbsp;lesson</p>'];
+  await fillNewItem(app, { Title: '', Description: description });
+  await app.field('Title').pressSequentially(title);
+  await expect(app.field('Description')).toHaveValue('One lesson');
+  await app.press('Keep as pasted');
+  await app.press('Publish');
+  await app.lists([title]);
+  expect(await sql('select title, description from opportunities')).toEqual([
+    { title, description },
+  ]);
+});
+
 test('the form says how many a new date will reach, and saving tells them', async ({ app }) => {
   const item = await insertItem();
   await addFavorites(editor, [item]);
@@ -198,6 +211,17 @@ test('the form says how many a new date will reach, and saving tells them', asyn
   await app.fill({ Deadline: inDays(6) });
   await app.sees('1 member who saved it will be told of the new date.');
   await app.press('Save changes');
+  await expect.poll(() => rowsOf('notices', editor)).toMatchObject([{ kind: 'deadline_changed' }]);
+});
+
+test('restoring with a new date tells those who saved the item', async ({ app }) => {
+  const item = await insertItem({ deadline: inDays(-3) });
+  await addFavorites(editor, [item]);
+  await sql("update opportunities set status = 'archived'");
+  await editItem(app, item);
+  await app.fill({ Deadline: inDays(6) });
+  await app.sees('Restoring tells 1 member who saved it of the new date.');
+  await app.press('Restore');
   await expect.poll(() => rowsOf('notices', editor)).toMatchObject([{ kind: 'deadline_changed' }]);
 });
 

@@ -51,7 +51,30 @@ test('all that match are published in one call, and the rest are named with the 
   await expect.poll(() => rowsOf('notices', editor)).toHaveLength(25);
 });
 
-test('Delete skips what is saved, and offers to archive it', async ({ app }) => {
+test('more items than one call takes ask for one push, after the last call', async ({
+  app,
+  page,
+}) => {
+  await sql("update notification_prefs set categories = '{}'");
+  await insertItems(drafts(1001));
+  const calls = [];
+  page.on('request', (request) => {
+    if (request.url().endsWith('v1/publish')) calls.push(request.postDataJSON());
+  });
+  await showList(app, /^Drafts 1,?001$/);
+  await tick(app, 'Select all');
+  await app.press('Publish');
+  await app.inDialog('Publish').click();
+  await app.sees('Published 1,001 items');
+  expect(calls.map(({ opportunityIds, more }) => [opportunityIds.length, more])).toEqual([
+    [1000, true],
+    [1, false],
+  ]);
+});
+
+test('Delete skips what is saved and offers to archive it, and Retry does both', async ({
+  app,
+}) => {
   const items = await insertItems([
     { title: 'Saved' },
     { title: 'Unwanted' },
@@ -63,7 +86,11 @@ test('Delete skips what is saved, and offers to archive it', async ({ app }) => 
   await tick(app, 'Select Unwanted');
   await app.press('Delete');
   await expect(dialog(app)).toContainText(/Delete 1 item\?.*Saved by 1 member/);
+  const mend = await app.breakCalls('delete_unsaved_opportunities');
   await app.press('Delete 1 and archive 1');
+  await expect(app.button('Retry')).toBeVisible();
+  await mend();
+  await app.press('Retry');
   await app.lists(['Untouched']);
   expect(await storedItems()).toMatchObject([
     { title: 'Untouched' },
@@ -149,12 +176,14 @@ test('a member’s report reaches the editors, who resolve it', async ({ app, ot
 
   await showList(app, 'Reported 1');
   await expect(app.card(item.title)).toContainText('1 report');
+  await tick(app, `Select ${item.title}`);
   await app.openCard(item.title);
   await app.sees('“The site says March”');
   await app.press('Resolve: Wrong date');
   await expect(app.text('Reported problems')).toBeHidden();
   await app.press('Back');
   await app.sees('No open reports');
+  await expect(app.text('1 selected')).toBeHidden();
 });
 
 test('editors are told when the daily job has stopped', async ({ app }) => {

@@ -1,4 +1,8 @@
-import { describeOutcome, describeReview } from '../../src/domain/editor/bulkReview.js';
+import {
+  describeOutcome,
+  describeReview,
+  splitForAction,
+} from '../../src/domain/editor/bulkReview.js';
 
 const error = new Error('No connection.');
 
@@ -25,5 +29,21 @@ test.each([
   expect(describeReview(review)).toEqual({
     title: 'Archive 2 items?',
     message: expect.stringMatching(words),
+  });
+});
+
+test('Publish names all that a draft lacks, and skips one that is over here but not yet everywhere', () => {
+  const drafts = [
+    { id: 'ready', deadline: '2027-01-07', lacks: [] },
+    { id: 'bare', deadline: '2027-01-01', lacks: ['description', 'link', 'over'] },
+    { id: 'yesterday', deadline: '2027-01-06', lacks: [] },
+  ].map((draft) => ({ ...draft, status: 'draft' }));
+  const asked = { action: 'publish', listedAs: 'draft', today: '2027-01-07' };
+  expect(splitForAction(drafts, asked)).toMatchObject({
+    ids: ['ready'],
+    skipped: [
+      { id: 'bare', reason: 'Needs a description, a link and a date that is still ahead' },
+      { id: 'yesterday', reason: 'Needs a date that is still ahead' },
+    ],
   });
 });

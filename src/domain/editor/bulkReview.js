@@ -1,10 +1,12 @@
+import { isOver } from '../item/deadlines.js';
 import { describeLacks } from '../item/readiness.js';
 import { formatCount, plural } from '../text.js';
 
 const members = (count) => plural(count, 'member');
+const nobodyTold = (them) => `No member has saved ${them}, so nobody is told.`;
 
 function describeArchiving({ savers, saversOfOpen }, them) {
-  if (savers === 0) return `No member has saved ${them}, so nobody is told.`;
+  if (savers === 0) return nobodyTold(them);
   const told =
     saversOfOpen > 0
       ? `${plural(saversOfOpen, 'is', 'are')} told that an open item was withdrawn.`
@@ -29,7 +31,10 @@ export const BULK_ACTIONS = {
     verb: 'Restore',
     doing: 'Restoring',
     done: 'Restored',
-    describe: ({ savers }, them) => `${members(savers)} saved ${them}. Nobody is notified again.`,
+    describe: ({ savers }, them) =>
+      savers > 0
+        ? `${members(savers)} saved ${them}, and will be told only if a date has moved.`
+        : nobodyTold(them),
   },
   delete: {
     verb: 'Delete',
@@ -39,18 +44,22 @@ export const BULK_ACTIONS = {
   },
 };
 
-function reasonToSkip(action, listedAs, { status, refusal, savers }) {
+function reasonToSkip(item, { action, listedAs, today }) {
+  const { status, savers } = item;
   if (status !== listedAs) return `It is ${status} now`;
   if (action === 'delete') return savers > 0 && `Saved by ${members(savers)}`;
-  return refusal && describeLacks([refusal]);
+  if (action !== 'publish') return undefined;
+  // The server waits for the last time zone. As in the form, what is over here does not go.
+  const lacks = isOver(item, today) ? [...new Set([...item.lacks, 'over'])] : item.lacks;
+  return lacks.length > 0 && describeLacks(lacks);
 }
 
 /**
- * Splits `{ id, title, status, refusal, savers }` into the `ids` that go, and the `skipped`.
- * `listedAs` is the status that the editor saw them with.
+ * Splits reviewed items, each with its `savers`, into the `ids` that go, and the `skipped`.
+ * `asked` is `{ action, listedAs, today }`, where `listedAs` is the status that the editor saw.
  */
-export function splitForAction(action, listedAs, items) {
-  const judged = items.map((item) => ({ ...item, reason: reasonToSkip(action, listedAs, item) }));
+export function splitForAction(items, asked) {
+  const judged = items.map((item) => ({ ...item, reason: reasonToSkip(item, asked) }));
   return {
     ids: judged.filter(({ reason }) => !reason).map(({ id }) => id),
     skipped: judged.filter(({ reason }) => reason),

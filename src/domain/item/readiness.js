@@ -11,7 +11,7 @@ const NEEDS = {
   over: 'a date that is still ahead',
 };
 
-/** What keeps a draft from being published. private.draft_readiness gives the first of these. */
+/** What keeps a draft from being published. The twin of private.draft_readiness. */
 export const draftLacks = (item, today) =>
   [
     !item.description?.trim() && 'description',

@@ -67,7 +67,7 @@ export const EditorService = {
     if (rows.length === 0) await EditorService.review(memberId, [id]);
   },
 
-  /** Gives `{ items: [{ id, title, status, refusal }] }`. */
+  /** Gives `{ items: [{ id, title, status, deadline, endDate, lacks }] }`. */
   review: (memberId, ids) =>
     call(
       memberId,
@@ -77,12 +77,15 @@ export const EditorService = {
       limitFor(ids),
     ),
 
-  /** Gives `{ published: [Item], refused: [{ id, reason, message }] }`. */
-  publish: (memberId, ids) =>
+  /**
+   * Gives `{ published: [Item], refused: [{ id, reason, message }] }`. With `more`, the push waits
+   * for the calls that follow.
+   */
+  publish: (memberId, ids, { more } = {}) =>
     invokeAsMember(
       memberId,
       'publish',
-      { opportunityIds: ids },
+      { opportunityIds: ids, more },
       {
         expect: shaped({ published: listOf(isItem), refused: listOf(hasId) }),
         limitMs: limitFor(ids),

@@ -22,8 +22,8 @@ const movingTo = (status) => ({
 const SENDERS = {
   publish: {
     batchSize: 1000,
-    async send(memberId, ids) {
-      const { published } = await EditorService.publish(memberId, ids);
+    async send(memberId, ids, options) {
+      const { published } = await EditorService.publish(memberId, ids, options);
       return { changes: asChanges(published) };
     },
   },
@@ -54,7 +54,8 @@ async function sendInBatches(memberId, { action, ids, onlyOver }) {
       const total = ids.length;
       useBulkProgress.setState({ progress: { action, count: total - waiting.length, total } });
       const batch = waiting.splice(0, batchSize);
-      const reply = await resumingAfterSignIn(memberId, () => send(memberId, batch, { onlyOver }));
+      const options = { onlyOver, more: waiting.length > 0 };
+      const reply = await resumingAfterSignIn(memberId, () => send(memberId, batch, options));
       changes.push(...reply.changes);
       waiting.unshift(...(reply.left ?? []));
     }
@@ -66,25 +67,28 @@ async function sendInBatches(memberId, { action, ids, onlyOver }) {
   }
 }
 
-/** Carries out `{ action, ids, onlyOver }`, and says what came of it. Gives whether it got through. */
-export async function changeMany(memberId, change) {
+/**
+ * Carries out each `{ action, ids, onlyOver }` in turn, and says what came of it. Gives whether they
+ * all got through.
+ */
+export async function changeMany(memberId, change, ...later) {
   const { action, ids } = change;
   // An earlier change's Undo must not run beside this one.
   hideToast();
   const { changes, error } = await sendInBatches(memberId, change);
   if (currentMemberId() !== memberId) return false;
-  if (action === 'archive') DeliveryService.start(memberId);
+  if (action !== 'delete') DeliveryService.start(memberId);
   noteOwnChanges(changes);
 
   const changedIds = changes.map(({ id }) => id);
   const outcome = describeOutcome(action, { count: changes.length, total: ids.length, error });
   const next = error
-    ? { label: 'Retry', onPress: () => changeMany(memberId, change) }
+    ? { label: 'Retry', onPress: () => changeMany(memberId, change, ...later) }
     : action === 'archive' &&
       changes.length > 0 && {
         label: 'Undo',
         onPress: () => changeMany(memberId, { action: 'restore', ids: changedIds }),
       };
   showToast(outcome, next, next ? { durationMs: UNDO_MS } : {});
-  return !error;
+  return !error && (later.length === 0 || changeMany(memberId, ...later));
 }

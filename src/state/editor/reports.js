@@ -1,8 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { ProblemService } from '../../services/supabase/ProblemService';
 import { currentMemberId, resumingAfterSignIn } from '../account/session';
+import { useEditorFilters } from '../app/filters';
 import { queryClient } from '../app/queryClient';
 import { reloadEditorLists } from './editorList';
+import { deselect } from './selection';
 
 const reportsKey = (editorId, itemId) => ['reports', editorId, itemId];
 
@@ -24,5 +26,6 @@ export async function resolveReport(editorId, itemId, reportId) {
     ProblemService.resolve(editorId, itemId, reportId),
   );
   queryClient.setQueryData(reportsKey(editorId, itemId), stillOpen);
+  if (stillOpen.length === 0 && useEditorFilters.getState().chip === 'reported') deselect([itemId]);
   reloadEditorLists();
 }

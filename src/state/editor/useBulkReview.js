@@ -4,6 +4,7 @@ import { OVER_ITEMS } from '../../domain/editor/listViews';
 import { DeliveryService } from '../../services/supabase/DeliveryService';
 import { EditorService } from '../../services/supabase/EditorService';
 import { resumingAfterSignIn } from '../account/session';
+import { useDevice } from '../app/device';
 import { useAction } from '../app/useAction';
 import { changeMany } from './bulkChanges';
 import { reloadEditorLists } from './editorList';
@@ -22,9 +23,8 @@ async function loadReview(memberId, action, listedAs, askedIds) {
   reloadEditorLists();
 
   const { ids, skipped } = splitForAction(
-    action,
-    listedAs,
     items.map((item) => ({ ...item, savers: whole.saversByItem[item.id] ?? 0 })),
+    { action, listedAs, today: useDevice.getState().today },
   );
   // What Delete skips is offered for archiving, so its audience is that of all the items.
   const audience = skipped.length > 0 && action !== 'delete' ? await countAudience(ids) : whole;
@@ -52,13 +52,10 @@ export function useBulkReview(memberId, status) {
         return { ...(await loadReview(memberId, 'archive', status, ids)), onlyOver: true };
       }),
 
-    /** Carries out each `{ action, ids }` in turn, until one fails. */
     async confirm(...changes) {
       setReview(null);
-      for (const change of changes.filter(({ ids }) => ids.length > 0)) {
-        if (!(await changeMany(memberId, change))) return;
-      }
-      deselect(review.skipped.map(({ id }) => id));
+      const wanted = changes.filter(({ ids }) => ids.length > 0);
+      if (await changeMany(memberId, ...wanted)) deselect(review.skipped.map(({ id }) => id));
     },
   };
 }

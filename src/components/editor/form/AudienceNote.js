@@ -10,10 +10,13 @@ import { Row } from '../../ui/content/Row';
 import { Text } from '../../ui/content/Text';
 
 function describe({ subscribers, savers, saversOfOpen }, stored, typed, today) {
-  if (stored?.status !== 'published')
-    return `Publishing notifies ${plural(subscribers, 'member')}.`;
-  if (savers > 0 && tellsSavers(stored, typed, today)) {
-    return `${plural(savers, 'member')} who saved it will be told of the new date.`;
+  const status = stored?.status ?? 'draft';
+  if (status === 'draft') return `Publishing notifies ${plural(subscribers, 'member')}.`;
+  if (savers > 0 && tellsSavers({ ...stored, status: 'published' }, typed, today)) {
+    const members = `${plural(savers, 'member')} who saved it`;
+    return status === 'archived'
+      ? `Restoring tells ${members} of the new date.`
+      : `${members} will be told of the new date.`;
   }
   return saversOfOpen > 0 && `Archiving tells ${plural(saversOfOpen, 'member')} who saved it.`;
 }
@@ -23,8 +26,7 @@ export function AudienceNote({ memberId, stored }) {
   const typed = toPreview(useWatch());
   const today = useToday();
   const audience = useAudience(memberId, stored, typed.category);
-  const note =
-    audience && stored?.status !== 'archived' && describe(audience, stored, typed, today);
+  const note = audience && describe(audience, stored, typed, today);
   if (!note) return null;
   return (
     <Row gap={6} role="status">

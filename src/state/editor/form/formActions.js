@@ -10,7 +10,7 @@ import { askAboutClash, askCopyDates, askToDelete, askWhichKeepsEdits } from './
 const RESULTS = {
   draft: { draft: 'Draft saved', published: 'Published. Members are being notified.' },
   published: { published: 'Changes saved', archived: 'Moved to the archive' },
-  archived: { archived: 'Changes saved', published: 'Restored. Nobody is notified again.' },
+  archived: { archived: 'Changes saved', published: 'Restored. It isn’t announced again.' },
 };
 const ALREADY_THERE = {
   published: 'It was already live. Your changes are saved.',

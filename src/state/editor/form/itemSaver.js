@@ -43,7 +43,7 @@ export function createItemSaver(memberId, { stored = null, unsaved } = {}) {
       reloadEditorLists();
       throw error;
     } finally {
-      if (status() === 'published') DeliveryService.start(memberId);
+      if (status() !== 'draft') DeliveryService.start(memberId);
     }
   }
 
