@@ -39,6 +39,7 @@ const escapeXml = (text) => text.replaceAll('&', '&amp;').replaceAll('<', '&lt;'
 function cellXml(value, reference) {
   if (value === null) return '';
   if (value.dayCount) return `<c r="${reference}" s="1"><v>${value.dayCount}</v></c>`;
+  if (value.iso) return `<c r="${reference}" t="d"><v>${value.iso}</v></c>`;
   if (value.formula)
     return `<c r="${reference}" t="str"><f>${escapeXml(value.formula)}</f><v>${value.text}</v></c>`;
   return `<c r="${reference}" t="inlineStr"><is><t>${escapeXml(value.text ?? value)}</t></is></c>`;
@@ -75,7 +76,7 @@ function tabParts({ rows, firstRow = 1, merges = [] }, index) {
   ];
 }
 
-/** An xlsx file. A cell is text, null, `{ dayCount }`, `{ text, href }` or `{ text, formula }`. */
+/** An xlsx file. A cell is text, null, `{ dayCount }`, `{ iso }`, or `{ text }` with `href` or `formula`. */
 export function workbook(...tabs) {
   const listed = tabs.map(
     ({ name = 'List' }, index) =>

@@ -196,6 +196,13 @@ describe('a workbook', () => {
     ]);
   });
 
+  test('gives a date stored as ISO text its written day, in any time zone', async () => {
+    const times = ['00:00:00', '23:59:00', '23:59:00-08:00'];
+    const rows = times.map((time, index) => [`Camp ${index}`, { iso: `2027-03-02T${time}` }]);
+    const { items } = await preview(workbook({ rows: [['Title', 'Deadline'], ...rows] }));
+    expect(items.map(({ deadline }) => deadline)).toEqual(Array(3).fill('2027-03-02'));
+  });
+
   test('opens on its list, and offers its other filled tabs', async () => {
     const bytes = workbook(
       { name: 'Read me', rows: [['How to use this list'], ['Ask us first']] },

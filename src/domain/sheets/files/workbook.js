@@ -1,4 +1,4 @@
-import { strFromU8, unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 import { formatCount } from '../../text.js';
 import { giveWay } from '../batches.js';
@@ -45,6 +45,12 @@ function requireCompact(layouts) {
 const textLength = ({ cells, addresses = {} }) =>
   sumOf([...cells, ...Object.values(addresses)], (text) => text.length);
 
+// The reader would take a date that is stored as ISO text for the device's time.
+function keepDatesAsWritten(parts, { path, xml }) {
+  const asText = xml.replace(/(<(?:\w+:)?c\s[^<>]*?)\bt="d"/g, '$1t="str"');
+  if (asText !== xml) parts[path] = strToU8(asText);
+}
+
 // A workbook's dates have no time zone, and arrive as UTC.
 const textOf = (value) =>
   value instanceof Date ? value.toISOString().slice(0, 10) : String(value ?? '');
@@ -70,6 +76,7 @@ export async function readWorkbook(bytes) {
     await giveWay();
     const layouts = describeTabs((path) => (parts[path] ? strFromU8(parts[path]) : ''));
     requireCompact(layouts);
+    layouts.forEach((layout) => keepDatesAsWritten(parts, layout));
     await giveWay();
     // The reader inflates large parts in a Worker, which phones lack, so it gets them uncompressed.
     const sheets = await readXlsxFile(zipSync(parts, { level: 0 }));

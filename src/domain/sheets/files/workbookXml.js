@@ -66,7 +66,7 @@ function linksOf(xml, targets) {
     .map(([range, address]) => ({ ...stretchOf(range), address }));
 }
 
-/** Each tab's `{ extent, merges, links }`, by its name. `readPart(path)` gives a file's text. */
+/** Each tab's `{ path, xml, extent, merges, links }`, by name. `readPart` gives a file's text. */
 export function describeTabs(readPart) {
   const paths = targetsOf(readPart, 'xl/workbook.xml');
   const tabs = tagsIn(readPart('xl/workbook.xml'), 'sheet');
@@ -74,7 +74,8 @@ export function describeTabs(readPart) {
   const describe = oncePerText((path) => {
     const xml = readPart(path);
     const merges = tagsIn(xml, 'mergeCell').map(({ ref }) => stretchOf(ref));
-    return { extent: extentOf(xml), merges, links: linksOf(xml, targetsOf(readPart, path)) };
+    const links = linksOf(xml, targetsOf(readPart, path));
+    return { path, xml, extent: extentOf(xml), merges, links };
   });
   return new Map(
     tabs.map((tab) => [tab.name, describe(`xl/${paths.get(tab['r:id']).replace(/^\/xl\//, '')}`)]),
