@@ -18,8 +18,8 @@ import { useNoticeList } from '../state/notices/useNoticeList';
 
 const INVITATION = {
   icon: 'noticeActive',
-  title: 'Never miss a deadline',
-  message: 'Notifications come with a free account.',
+  title: 'Keep up with your deadlines',
+  message: 'With a free account, notifications wait for you here.',
   benefits: [
     {
       icon: 'new',
@@ -45,8 +45,7 @@ const INVITATION = {
 const EMPTY = {
   icon: 'noticeActive',
   title: 'No notifications yet',
-  message:
-    'New opportunities arrive here. Save one, and you’ll hear when it’s about to close or its deadline moves.',
+  message: `New opportunities arrive here. So does word when a favorite has ${REMINDER_LEAD_DAYS} days left, or its date moves.`,
 };
 
 const rowType = (row) => row.type;
