@@ -144,8 +144,8 @@ describe('an update', () => {
   });
 
   test('takes a description of empty markup for a blank', async () => {
-    const { id, title } = await insertItem();
-    const rows = await plan(oneRow({ 'Foothold id': id, Title: title, Description: '<p></p>' }));
+    const { title } = await insertItem({ organizer: null, links });
+    const rows = await plan(oneRow({ Title: title, Link: links[0].url, Description: '<p></p>' }));
     expect(actionsOf(rows)).toEqual(['same']);
   });
 
