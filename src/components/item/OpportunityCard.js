@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../config/theme';
+import { radius, space } from '../../config/theme';
 import { CATEGORY_LABELS } from '../../domain/categories';
-import { formatDay } from '../../domain/dates';
-import { countdown, describeDates, isOver, leadingDay } from '../../domain/item/deadlines';
+import { countdown, isOver, leadingDay } from '../../domain/item/deadlines';
+import { otherDates } from '../../domain/item/otherDates';
 import { useToday } from '../../state/app/device';
 import { Badge } from '../ui/content/Badge';
 import { Card } from '../ui/content/Card';
@@ -12,15 +12,6 @@ import { Text } from '../ui/content/Text';
 import { useColors } from '../ui/theming';
 import { DateBlock } from './DateBlock';
 import { DeadlineBadge } from './DeadlineBadge';
-
-function otherDates(item, day, today) {
-  const { deadline, startDate, endDate } = item;
-  if (deadline && day !== deadline) return `Closes ${formatDay(deadline, today)}`;
-  if (day === startDate && (endDate ?? day) === day) return null;
-  return startDate && startDate === endDate
-    ? `On ${formatDay(startDate, today)}`
-    : describeDates(item, today);
-}
 
 /** What the date block leaves unsaid: how soon it closes, or else its other dates. */
 function Timing({ item, day, today }) {
@@ -35,15 +26,17 @@ function Timing({ item, day, today }) {
   );
 }
 
-function Byline({ organizer, search, isNew, stage }) {
-  if (!organizer && !isNew && !stage) return null;
+function Byline({ organizer, search, stage }) {
+  const name = organizer ? (
+    <Text variant="caption" color="secondary" numberOfLines={1} style={styles.organizer}>
+      <MarkedText text={organizer} search={search} />
+    </Text>
+  ) : null;
+  if (!stage) return name;
   return (
     <View style={styles.byline}>
-      {isNew && <Badge tone="accent" label="New" />}
-      {stage && <Badge tone="accent" label={stage} />}
-      <Text variant="caption" color="secondary" numberOfLines={1} style={styles.organizer}>
-        {organizer && <MarkedText text={organizer} search={search} />}
-      </Text>
+      <Badge tone="accent" label={stage} />
+      {name}
     </View>
   );
 }
@@ -58,6 +51,7 @@ export function OpportunityCard({
   corner,
   badge,
   footer,
+  isNew,
   day = leadingDay(item),
   ...marks
 }) {
@@ -71,6 +65,16 @@ export function OpportunityCard({
     <View testID="card" style={styles.grows}>
       <Card onPress={onPress} style={[styles.grows, styles.card, ended && styles.ended]}>
         <DateBlock item={item} day={day} small={ended} muted={over} />
+        {isNew && (
+          <Text
+            variant="badge"
+            color="card"
+            maxFontSizeMultiplier={1.3}
+            style={[styles.newMark, { backgroundColor: colors.accent }]}
+          >
+            New
+          </Text>
+        )}
         <View style={styles.words}>
           <Text
             testID="card-title"
@@ -110,6 +114,16 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
     backgroundColor: 'transparent',
     boxShadow: 'none',
+  },
+  // Like a tab on the date block, across the card's edge.
+  newMark: {
+    position: 'absolute',
+    top: -7,
+    left: 18,
+    minWidth: 40,
+    textAlign: 'center',
+    borderRadius: radius.pill,
+    overflow: 'hidden',
   },
   words: { flex: 1, gap: 2 },
   besideCorner: { marginRight: 32 },

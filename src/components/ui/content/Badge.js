@@ -6,9 +6,16 @@ import { useColors } from '../theming';
 
 export function Badge({ label, icon, tone }) {
   const { text, tint } = useColors().tones[tone];
+  if (!icon) {
+    return (
+      <Text variant="badge" color={text} style={[styles.badge, { backgroundColor: tint }]}>
+        {label}
+      </Text>
+    );
+  }
   return (
-    <View style={[styles.badge, { backgroundColor: tint }]}>
-      {icon && <Icon name={icon} size={13} color={text} />}
+    <View style={[styles.badge, styles.withIcon, { backgroundColor: tint }]}>
+      <Icon name={icon} size={13} color={text} />
       <Text variant="badge" color={text} style={styles.label}>
         {label}
       </Text>
@@ -18,13 +25,12 @@ export function Badge({ label, icon, tone }) {
 
 const styles = StyleSheet.create({
   badge: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 4,
     maxWidth: '100%',
     paddingHorizontal: 8,
     paddingVertical: 3,
     borderRadius: radius.pill,
+    overflow: 'hidden',
   },
+  withIcon: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   label: { flexShrink: 1 },
 });

@@ -146,9 +146,9 @@ export function ListView({
 const HALF_GAP = space.row / 2;
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: space.gutter - HALF_GAP, paddingTop: 4, paddingBottom: space.row },
+  content: { paddingHorizontal: space.gutter - HALF_GAP, paddingTop: 8, paddingBottom: space.row },
   inset: { paddingHorizontal: HALF_GAP },
   row: { flexGrow: 1, paddingHorizontal: HALF_GAP },
-  heading: { marginHorizontal: HALF_GAP, paddingTop: 4, paddingBottom: 8 },
+  heading: { marginHorizontal: HALF_GAP, paddingTop: 2, paddingBottom: 10 },
   retry: { paddingBottom: space.row },
 });
