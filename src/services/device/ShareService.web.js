@@ -8,4 +8,6 @@ export const ShareService = {
     Object.assign(document.createElement('a'), { href, download: name }).click();
     URL.revokeObjectURL(href);
   },
+
+  async forgetFiles() {},
 };
