@@ -25,7 +25,8 @@ export function PlainTextField({ name, keepAddresses, ...props }) {
           role="status"
           tone="accent"
           icon="edit"
-          message="HTML became text."
+          title="Pasted as plain text"
+          message="Its HTML was taken out."
           action={{ label: 'Keep as pasted', onPress: () => setValue(name, paste.asPasted) }}
         />
       )}
