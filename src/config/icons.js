@@ -53,7 +53,6 @@ export const ICONS = {
   date: 'calendar-clear-outline',
   addToCalendar: 'calendar-outline',
   deadline: 'hourglass-outline',
-  clock: 'time-outline',
   reminder: 'alarm-outline',
   alertsOff: 'notifications-off-outline',
   rolling: 'infinite',

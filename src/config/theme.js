@@ -83,10 +83,19 @@ const dark = {
 export const palettes = { light, dark };
 
 // A font that is built into the app goes by its PostScript name on iOS, and by its file's elsewhere.
-export const fonts =
+export const fontNames =
   process.env.EXPO_OS === 'ios'
     ? { regular: 'Inter-Regular', semibold: 'Inter-SemiBold', bold: 'Inter-Bold' }
     : { regular: 'Inter_400Regular', semibold: 'Inter_600SemiBold', bold: 'Inter_700Bold' };
+
+// A browser draws text in the system's font until Inter has arrived.
+const family = (name) => (process.env.EXPO_OS === 'web' ? `${name}, sans-serif` : name);
+
+export const fonts = {
+  regular: family(fontNames.regular),
+  semibold: family(fontNames.semibold),
+  bold: family(fontNames.bold),
+};
 
 export const type = {
   title: { fontFamily: fonts.bold, fontSize: 32, lineHeight: 38, letterSpacing: -0.6 },
@@ -113,4 +122,4 @@ export const type = {
 export const space = { gutter: 20, card: 16, row: 12, block: 24 };
 export const radius = { card: 16, field: 12, dialog: 20, pill: 999 };
 export const duration = { quick: 150, normal: 200, slow: 320 };
-export const size = { touch: 44, dialog: 440, column: 780, wideFrom: 1024, desk: 1160 };
+export const size = { touch: 44, tabBar: 56, dialog: 440, column: 780, wideFrom: 1024, desk: 1160 };

@@ -2,14 +2,14 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import Ionicons from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
-import { useFonts } from 'expo-font';
+import { FontDisplay, useFonts } from 'expo-font';
 import { Platform } from 'react-native';
-import { fonts } from '../config/theme';
+import { fontNames } from '../config/theme';
 
 const FONTS = {
-  [fonts.regular]: Inter_400Regular,
-  [fonts.semibold]: Inter_600SemiBold,
-  [fonts.bold]: Inter_700Bold,
+  [fontNames.regular]: { uri: Inter_400Regular, display: FontDisplay.SWAP },
+  [fontNames.semibold]: { uri: Inter_600SemiBold, display: FontDisplay.SWAP },
+  [fontNames.bold]: { uri: Inter_700Bold, display: FontDisplay.SWAP },
   Ionicons,
 };
 

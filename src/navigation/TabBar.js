@@ -5,7 +5,7 @@ import { Icon } from '../components/ui/content/Icon';
 import { Text } from '../components/ui/content/Text';
 import { Touchable } from '../components/ui/controls/Touchable';
 import { themedStyles } from '../components/ui/theming';
-import { radius, space } from '../config/theme';
+import { radius, size, space } from '../config/theme';
 import { useWide } from '../hooks/useWide';
 import { useUnreadCount } from '../state/notices/notices';
 
@@ -90,7 +90,7 @@ const useStyles = themedStyles((colors) => ({
   frame: { borderColor: colors.line, backgroundColor: colors.card },
   bar: { borderTopWidth: 1 },
   barTabs: { flexDirection: 'row', justifyContent: 'center' },
-  barTab: { flex: 1, maxWidth: 156, height: 56 },
+  barTab: { flex: 1, maxWidth: 156, height: size.tabBar },
   rail: { alignItems: 'center', gap: space.block, paddingHorizontal: 8, borderRightWidth: 1 },
   railTabs: { gap: 4 },
   railTab: { width: 88, height: 64, borderRadius: radius.field },

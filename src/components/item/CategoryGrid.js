@@ -24,7 +24,7 @@ export function CategoryGrid({ isSelected, onPress }) {
           >
             <Icon
               name={selected ? 'done' : category}
-              size={18}
+              size={16}
               color={selected ? 'accent' : tones[category].text}
             />
             <Text variant="detailStrong">{CATEGORY_LABELS[category]}</Text>
@@ -42,8 +42,8 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     minWidth: '48.7%',
     gap: 5,
-    paddingLeft: 10,
-    paddingRight: 5,
+    paddingLeft: 8,
+    paddingRight: 1,
     borderWidth: 1,
     borderColor: colors.line,
     borderRadius: radius.field,

@@ -8,7 +8,7 @@ export const Icon = memo(function Icon({ name, size = 20, color = 'secondary', s
   const colors = useColors();
   return (
     <Ionicons
-      name={ICONS[name] ?? name}
+      name={ICONS[name]}
       size={size}
       color={colors[color] ?? color}
       style={style}

@@ -7,13 +7,12 @@ import { Entrance } from '../content/Entrance';
 import { Text } from '../content/Text';
 import { themedStyles } from '../theming';
 import { Touchable } from '../controls/Touchable';
-
-// Clear of the tab bar and of a form's footer.
-const LIFT = 86;
+import { useToastFloor } from './toastFloor';
 
 export function ToastHost() {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const floor = useToastFloor();
   const toast = useToast((state) => state.toast);
 
   useEffect(() => {
@@ -30,7 +29,11 @@ export function ToastHost() {
   }
 
   return (
-    <View role="status" aria-live="polite" style={[styles.host, { bottom: bottom + LIFT }]}>
+    <View
+      role="status"
+      aria-live="polite"
+      style={[styles.host, { bottom: bottom + floor + space.row }]}
+    >
       {toast && (
         <Entrance style={styles.toast}>
           <Text variant="detail" color="onSolid" style={styles.message}>
