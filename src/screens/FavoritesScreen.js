@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { memo, useCallback, useMemo, useState } from 'react';
 import { GuestInvite } from '../components/account/GuestInvite';
 import { Agenda } from '../components/favorites/Agenda';
 import { ExportDialog } from '../components/favorites/ExportDialog';
@@ -39,19 +39,19 @@ const INVITATION = {
   ],
 };
 
-function MemberFavorites({ navigation }) {
-  const list = useSteadyFavorites();
+const FavoritesPage = memo(function FavoritesPage({ list, holdStill, navigation }) {
   const { favorites, loaded } = list;
   const today = useToday();
   const [exporting, setExporting] = useState(false);
   const week = useMemo(() => describeWeek(favorites, today), [favorites, today]);
   const browse = useCallback(() => navigation.navigate('Feed'), [navigation]);
-  useOnFocus(syncAccount);
+  // Part of a list would give a wrong count, or a short export.
+  const isWhole = loaded && favorites.length > 0;
 
   return (
     <Screen wide>
-      <ScreenTitle title="Favorites" subtitle={favorites.length > 0 && week}>
-        {loaded && favorites.length > 0 && (
+      <ScreenTitle title="Favorites" subtitle={isWhole && week}>
+        {isWhole && (
           <IconButton
             icon="export"
             color="secondary"
@@ -61,10 +61,15 @@ function MemberFavorites({ navigation }) {
         )}
         <RefreshButton onRefresh={syncAccount} />
       </ScreenTitle>
-      <Agenda {...list} onBrowse={browse} />
+      <Agenda {...list} holdStill={holdStill} onBrowse={browse} />
       {exporting && <ExportDialog favorites={favorites} onClose={() => setExporting(false)} />}
     </Screen>
   );
+});
+
+function MemberFavorites({ navigation }) {
+  useOnFocus(syncAccount);
+  return <FavoritesPage {...useSteadyFavorites()} navigation={navigation} />;
 }
 
 export function FavoritesScreen({ navigation }) {

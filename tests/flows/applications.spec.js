@@ -1,3 +1,4 @@
+import Papa from 'papaparse';
 import { memberWithFavorites, storedApplication } from '../support/applications.js';
 import { sql } from '../support/backend.js';
 import { expect, test } from '../support/flowTest.js';
@@ -120,6 +121,60 @@ test('back from the link, it asks once whether the member applied', async ({ app
   await expect(app.card('Math Camp')).toContainText('Registered');
 });
 
+test('the question waits for a member whose app was closed while they were away', async ({
+  app,
+  page,
+}) => {
+  await page.addInitScript(() => (window.open = () => {}));
+  await openApplication(app);
+  await app.press('Apply');
+  await app.sees('Did you apply?');
+  await app.reload();
+  await app.sees('Did you apply?');
+
+  await app.press('Back');
+  await app.openCard(TITLE);
+  await expect(app.field('My note')).toBeVisible();
+  await expect(app.text('Did you apply?')).toBeHidden();
+});
+
+test('the stage and the note are a tap away under a long description, and lead once used', async ({
+  app,
+}) => {
+  await openApplication(app, { description: 'A long story.\n'.repeat(80) });
+  await expect(app.heading('About')).toBeInViewport();
+  await app.press('My application');
+  await expect(app.field('My note')).toBeInViewport({ ratio: 1 });
+  await expect(stage(app, 'Applying')).toBeInViewport();
+  await stage(app, 'Applying').click();
+
+  await app.press('Back');
+  await app.openCard(TITLE);
+  await expect(stage(app, 'Applying')).toBeInViewport();
+  await expect(app.field('My note')).toBeInViewport();
+});
+
+test('the agenda rests under Detail, and is up to date the moment it shows', async ({
+  app,
+  page,
+}) => {
+  await openApplication(app);
+  const row = page.getByTestId('agenda-card');
+  await stage(app, 'Accepted').click();
+  await app.settle();
+  expect(await row.textContent()).not.toContain('Accepted');
+
+  const firstSight = await row.evaluateHandle((node) => ({
+    text: new Promise((resolve) => {
+      const look = () =>
+        node.checkVisibility({ visibilityProperty: true }) && resolve(node.textContent);
+      new MutationObserver(look).observe(document.body, { attributes: true, subtree: true });
+    }),
+  }));
+  await app.press('Back');
+  expect(await firstSight.evaluate(({ text }) => text)).toContain('Accepted');
+});
+
 test('a stray tap on the heart costs no note', async ({ app }) => {
   const work = {
     stage: 'applying',
@@ -168,6 +223,16 @@ test('a note that the device no longer has needs a connection, and never looks e
   await app.sees('Your note needs a connection.');
   await app.sees('The description needs a connection.');
   await expect(app.field('My note')).toBeHidden();
+
+  await app.open('/favorites');
+  await app.press('Export');
+  const { data } = Papa.parse(await app.download(app.text('Export as CSV')), { header: true });
+  const gap = '(Not on this device. Export again with a connection.)';
+  expect(data[0]).toMatchObject({ Title: TITLE, Stage: 'Saved', Note: gap, Link: gap });
+  await app.sees('Some notes or links need a connection. The file marks each gap.');
+
+  await app.openCard(TITLE);
+  await app.sees('Your note needs a connection.');
   await mend();
   await app.foreground();
   await expect(app.field('My note')).toHaveValue('Essay half done');

@@ -131,3 +131,14 @@ test('the spreadsheet has stages, notes and steps, and its text stays text', () 
     Link: 'https://example.org/apply',
   });
 });
+
+test('the CSV marks what the device lacks, and has the text from another device', () => {
+  const rowOf = (favorite) => Papa.parse(favoritesCsv([favorite]), { header: true }).data[0];
+  const gap = expect.stringContaining('Not on this device');
+  const lacking = { ...aFavorite('Grant', { links: undefined }), note: undefined };
+  expect(rowOf(lacking)).toMatchObject({ Note: gap, Link: gap });
+  expect(rowOf(aFavorite('Grant', { links: [] }))).toMatchObject({ Note: '', Link: '' });
+  expect(rowOf({ ...aFavorite('Grant', { note: 'Here' }), otherNote: 'There' }).Note).toBe(
+    'Here\n\nFrom another device:\nThere',
+  );
+});

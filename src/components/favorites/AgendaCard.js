@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CATEGORY_LABELS } from '../../domain/categories';
 import { describeStart, describeSteps } from '../../domain/favorites/progress';
@@ -19,18 +20,12 @@ const STAGE_LOOKS = {
   declined: { tone: 'neutral' },
 };
 
-const Fact = ({ text }) =>
-  text && (
-    <Text variant="caption" color="secondary">
-      {text}
-    </Text>
-  );
-
-export function AgendaCard({ favorite, day, search, onPress }) {
+export const AgendaCard = memo(function AgendaCard({ favorite, day, search, onPress }) {
   const { item, stage, steps, hasNote } = favorite;
   const { title, category, organizer } = item;
   const today = useToday();
   const isPast = isOver(item, today) && !(day >= today);
+  const progress = [describeSteps(steps), describeStart(favorite, today)].filter(Boolean);
   return (
     <Card testID="agenda-card" onPress={onPress} style={styles.card}>
       <DateBlock small item={item} day={day} muted={isPast || stage === 'declined'} />
@@ -61,13 +56,16 @@ export function AgendaCard({ favorite, day, search, onPress }) {
             <Badge {...STAGE_LOOKS[stage]} label={stageLabel(stage, category)} />
           )}
           {isToDo(stage) && <DeadlineBadge item={item} today={today} />}
-          <Fact text={describeSteps(steps)} />
-          <Fact text={describeStart(favorite, today)} />
+          {progress.length > 0 && (
+            <Text variant="caption" color="secondary">
+              {progress.join(' · ')}
+            </Text>
+          )}
         </View>
       </View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, flexDirection: 'row', alignItems: 'flex-start', gap: 10, padding: 10 },

@@ -5,7 +5,7 @@ import {
   hasCalendar,
   shareCalendarFile,
 } from '../../state/favorites/calendarExport';
-import { exportFavorites, loadDueEntries } from '../../state/favorites/exportFavorites';
+import { exportDeadlines, exportFavorites } from '../../state/favorites/exportFavorites';
 import { HandOverDialog } from '../item/detail/HandOverDialog';
 
 export function ExportDialog({ favorites, onClose }) {
@@ -16,14 +16,14 @@ export function ExportDialog({ favorites, onClose }) {
       icon: 'addToCalendar',
       title: 'Add deadlines to calendar',
       detail: `${dueCount} still to meet`,
-      run: () => loadDueEntries(today).then(addDeadlinesToCalendar),
+      run: () => exportDeadlines(today, addDeadlinesToCalendar),
     },
     dueCount > 0 &&
       hasCalendar && {
         icon: 'share',
         title: 'Calendar file',
         detail: 'The same deadlines, as an .ics file',
-        run: async () => shareCalendarFile('deadlines', await loadDueEntries(today)),
+        run: () => exportDeadlines(today, (entries) => shareCalendarFile('deadlines', entries)),
       },
     {
       icon: 'sheet',

@@ -1,7 +1,7 @@
 import { memo, useCallback, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOpenItem } from '../../hooks/useOpenItem';
-import { useIsSaved } from '../../state/favorites/favorites';
+import { readFavorite, useIsSaved } from '../../state/favorites/favorites';
 import { removeWithUndo, toggleFavorite } from '../../state/favorites/hearts';
 import { HeartButton } from '../item/HeartButton';
 import { AgendaCard } from './AgendaCard';
@@ -18,6 +18,10 @@ export const FavoriteRow = memo(function FavoriteRow({ favorite, day, search, on
     swiping.current = isSwiping;
   }, []);
 
+  const handleOpen = useCallback(() => {
+    if (readFavorite(item.id) && !swiping.current) openItem(item.id);
+  }, [item.id, openItem]);
+
   function handleHeart() {
     if (!isSaved || swiping.current) return;
     onHeart();
@@ -31,12 +35,7 @@ export const FavoriteRow = memo(function FavoriteRow({ favorite, day, search, on
       onRemove={() => removeWithUndo(item)}
     >
       <View testID="card" style={[styles.row, !isSaved && styles.removed]}>
-        <AgendaCard
-          favorite={favorite}
-          day={day}
-          search={search}
-          onPress={() => isSaved && !swiping.current && openItem(item.id)}
-        />
+        <AgendaCard favorite={favorite} day={day} search={search} onPress={handleOpen} />
         <HeartButton item={item} onPress={handleHeart} style={styles.heart} />
       </View>
     </SwipeToRemove>

@@ -3,6 +3,12 @@ import { compareItems } from '../feed/feed.js';
 import { toCsv } from '../sheets/writeCsv.js';
 import { stageLabel } from './stages.js';
 
+// An empty cell would say that there is no note or link.
+const GAP = '(Not on this device. Export again with a connection.)';
+
+const noteCell = ({ note = GAP, otherNote }) =>
+  otherNote ? `${note}\n\nFrom another device:\n${otherNote}` : note;
+
 const COLUMNS = {
   Title: ({ item }) => item.title,
   Category: ({ item }) => CATEGORY_LABELS[item.category],
@@ -11,9 +17,9 @@ const COLUMNS = {
   'Start date': ({ item }) => item.startDate,
   'End date': ({ item }) => item.endDate,
   Stage: ({ item, stage }) => stageLabel(stage, item.category),
-  Note: ({ note }) => note,
+  Note: noteCell,
   Steps: ({ steps }) => steps.map(({ text, done }) => `[${done ? 'x' : ' '}] ${text}`).join('\n'),
-  Link: ({ item }) => item.links?.[0]?.url,
+  Link: ({ item }) => (item.links ? item.links[0]?.url : GAP),
 };
 
 export const favoritesCsv = (favorites) =>

@@ -19,6 +19,9 @@ export const takesRegistration = (category) => category === 'course' || category
 export const stageLabel = (stage, category) =>
   (takesRegistration(category) ? REGISTRATION_LABELS : LABELS)[stage];
 
+export const applicationTitle = (category) =>
+  takesRegistration(category) ? 'My plan' : 'My application';
+
 /** From Applied on, the deadline no longer matters. */
 export const hasApplied = (stage) => STAGES.indexOf(stage) >= STAGES.indexOf('applied');
 

@@ -11,16 +11,19 @@ export const shareAsText = (text) =>
     () => showToast('Couldn’t share'),
   );
 
-/** Gives whether the link opened. */
-export async function openLink(url) {
+async function succeeds(task, whenFailed) {
   try {
-    await AppService.openLink(url);
+    await task();
     return true;
   } catch {
-    showToast("Couldn't open link");
+    showToast(whenFailed);
     return false;
   }
 }
 
+/** Gives whether the link opened. */
+export const openLink = (url) => succeeds(() => AppService.openLink(url), "Couldn't open link");
+
+/** Gives whether the file was handed over. */
 export const shareFile = (name, mimeType, content) =>
-  ShareService.shareFile(name, mimeType, content).catch(() => showToast('Couldn’t share the file'));
+  succeeds(() => ShareService.shareFile(name, mimeType, content), 'Couldn’t share the file');

@@ -4,21 +4,26 @@ import { compareItems } from '../../domain/feed/feed';
 import { deadlineEntry } from '../../domain/item/calendar';
 import { shareFile } from '../app/sharing';
 import { showToast } from '../app/toast';
-import { loadAllNotes, readFavorites } from './favorites';
+import { currentData } from '../outbox/accountData';
+import { lacksText, loadAllNotes, readFavorites } from './favorites';
 
-/** A note that the device lacks is never written as an empty cell. */
-export const exportFavorites = () =>
-  loadAllNotes().then(
-    () => shareFile('foothold-favorites.csv', 'text/csv', favoritesCsv(readFavorites())),
-    () => showToast('Some notes or links aren’t on this device. Export again with a connection.'),
-  );
-
-/** Calendar entries for the deadlines still to meet. One whose description can't be had goes without. */
-export async function loadDueEntries(today) {
+/** Hands over the favorites, as whole as the connection allows, unless their member has left by then. */
+async function withFavorites(handOver) {
+  const account = currentData();
   await loadAllNotes().catch(() => {});
-  return readFavorites()
-    .filter((favorite) => isDue(favorite, today))
-    .map(({ item }) => item)
-    .sort(compareItems)
-    .map((item) => deadlineEntry(item, new Date()));
+  if (currentData() === account) await handOver(readFavorites());
 }
+
+export const exportFavorites = () =>
+  withFavorites(async (favorites) => {
+    const isShared = await shareFile('foothold-favorites.csv', 'text/csv', favoritesCsv(favorites));
+    if (isShared && favorites.some(lacksText))
+      showToast('Some notes or links need a connection. The file marks each gap.');
+  });
+
+/** Gives `handOver` a calendar entry for each deadline that is still to meet. */
+export const exportDeadlines = (today, handOver) =>
+  withFavorites((favorites) => {
+    const items = favorites.filter((favorite) => isDue(favorite, today)).map(({ item }) => item);
+    return handOver(items.sort(compareItems).map((item) => deadlineEntry(item, new Date())));
+  });

@@ -8,20 +8,26 @@ export const readFavorite = (id) => currentData()?.favorite(id);
 
 export const useIsSaved = (id) => useAccountData(({ data }) => Boolean(data?.favorite(id)));
 
-export const useStage = (id) => useAccountData(({ data }) => data?.favorite(id)?.stage);
+/** One field, so that a change to another redraws nothing. Undefined if the item is not saved. */
+export const useFavoriteField = (id, field) =>
+  useAccountData(({ data }) => data?.favorite(id)?.[field]);
+
+export const useStage = (id) => useFavoriteField(id, 'stage');
 
 export const loadWholeFavorite = async (id) => currentData()?.fetchWhole([id]);
 
-/** Also fetches what the device lacks of it. */
-export function useFavorite(id) {
-  const favorite = useAccountData(({ data }) => data?.favorite(id));
-  const isPartial = Boolean(favorite) && [favorite.note, favorite.item.links].includes(undefined);
+export const lacksText = (favorite) =>
+  Boolean(favorite) && [favorite.note, favorite.item.links].includes(undefined);
+
+/** A favorite's item. Also fetches what the device lacks of the favorite. */
+export function useSavedItem(id) {
+  const isPartial = useAccountData(({ data }) => lacksText(data?.favorite(id)));
   const online = useOnline();
   useEffect(() => {
     // The screen says that a connection is needed, and this runs again when there is one.
     if (isPartial) loadWholeFavorite(id).catch(() => {});
   }, [id, isPartial, online]);
-  return favorite;
+  return useFavoriteField(id, 'item');
 }
 
 let listed = { version: null };

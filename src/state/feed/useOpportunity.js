@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 import { OpportunityService } from '../../services/supabase/OpportunityService';
 import { useMember } from '../account/session';
 import { announceItems, onItemChanges } from '../app/itemChanges';
-import { readFavorite, useFavorite } from '../favorites/favorites';
+import { readFavorite, useSavedItem } from '../favorites/favorites';
 import { findNoticeItem } from '../notices/notices';
 import { findInFeed } from './feedCache';
 
@@ -28,15 +28,14 @@ async function loadItem(memberId, id) {
 /** One item: at once from any list that holds it, then as the server has it. Null once it is gone. */
 export function useOpportunity(id) {
   const memberId = useMember()?.id;
-  const known = useMemo(
-    () => bestOf(findInFeed(id), readFavorite(id)?.item, findNoticeItem(memberId, id)),
-    [id, memberId],
-  );
   // A favorite's description may come from the disk a moment later.
-  const saved = useFavorite(id)?.item;
+  const saved = useSavedItem(id);
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: opportunityKey(memberId, id),
     queryFn: () => loadItem(memberId, id),
+    // A reply that equals this copy leaves it the same object, and so redraws nothing.
+    initialData: () => bestOf(findInFeed(id), readFavorite(id)?.item, findNoticeItem(memberId, id)),
+    initialDataUpdatedAt: 0,
     gcTime: 0,
   });
 
@@ -51,7 +50,7 @@ export function useOpportunity(id) {
   );
 
   return {
-    item: data === undefined ? bestOf(known, saved) : data,
+    item: data === null ? null : bestOf(data, saved),
     error: isFetching ? null : error,
     retry: refetch,
   };

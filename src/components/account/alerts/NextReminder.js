@@ -2,7 +2,6 @@ import { useEffect } from 'react';
 import { findNextReminder } from '../../../domain/alarms/nextReminder';
 import { AlarmService } from '../../../services/device/alerts/AlarmService';
 import { useMemberProfile } from '../../../state/account/profile';
-import { useFavorite } from '../../../state/favorites/favorites';
 import { syncAlarmsIfStale, useAlarms } from '../../../state/notices/alerts/alarms';
 import { IconTile } from '../../ui/content/IconTile';
 import { Fill, Row } from '../../ui/content/Row';
@@ -51,12 +50,11 @@ function Reminder({ favorite, profile }) {
 }
 
 /** When a saved item next rings on this phone, or why it will not. */
-export function NextReminder({ item }) {
-  const favorite = useFavorite(item.id);
+export function NextReminder({ item, stage }) {
   const profile = useMemberProfile();
   const planned = useAlarms((state) => state.clock !== null);
   useEffect(() => {
     syncAlarmsIfStale();
   }, []);
-  return favorite && profile && planned ? <Reminder favorite={favorite} profile={profile} /> : null;
+  return profile && planned ? <Reminder favorite={{ item, stage }} profile={profile} /> : null;
 }

@@ -1,51 +1,35 @@
-import { memo } from 'react';
+import { useImperativeHandle, useRef } from 'react';
 import { View } from 'react-native';
 import { space } from '../../../config/theme';
-import { stageLabel, STAGES, takesRegistration } from '../../../domain/favorites/stages';
-import { setStage } from '../../../state/favorites/applications';
-import { useFavorite } from '../../../state/favorites/favorites';
-import { NextReminder } from '../../account/alerts/NextReminder';
-import { RadioGroup } from '../../forms/RadioGroup';
+import { applicationTitle } from '../../../domain/favorites/stages';
 import { Card } from '../../ui/content/Card';
 import { SectionHeading } from '../../ui/content/SectionHeading';
+import { useReveal } from '../../ui/layout/ScrollBody';
 import { themedStyles } from '../../ui/theming';
 import { Checklist } from './Checklist';
 import { NoteField } from './NoteField';
+import { PartTitle } from './PartTitle';
+import { StageChoice } from './StageChoice';
 
-const StageChoice = memo(function StageChoice({ item, stage }) {
-  return (
-    <>
-      <RadioGroup
-        label="Stage"
-        options={STAGES.map((value) => ({ value, label: stageLabel(value, item.category) }))}
-        value={stage}
-        onChange={(chosen) => setStage(item.id, chosen)}
-      />
-      <NextReminder item={item} />
-    </>
-  );
-});
-
-/** A saved item's stage, checklist and note. Each change is kept as it is made. */
-export function Application({ item }) {
+/** A saved item's stage, note and checklist. Each part reads and keeps its own field. */
+export function Application({ ref, item }) {
   const styles = useStyles();
-  const favorite = useFavorite(item.id);
-  if (!favorite) return null;
-  const { stage, steps, note, otherNote } = favorite;
+  const section = useRef(null);
+  const reveal = useReveal();
+  useImperativeHandle(ref, () => ({ reveal: () => reveal(section.current) }));
   return (
-    <View style={styles.section}>
-      <SectionHeading>
-        {takesRegistration(item.category) ? 'My plan' : 'My application'}
-      </SectionHeading>
+    <View ref={section} collapsable={false} style={styles.section}>
+      <SectionHeading>{applicationTitle(item.category)}</SectionHeading>
       <Card style={styles.card}>
         <View style={styles.part}>
-          <StageChoice item={item} stage={stage} />
+          <StageChoice item={item} />
         </View>
         <View style={[styles.part, styles.ruled]}>
-          <Checklist item={item} steps={steps} />
+          <PartTitle title="My note" aside="Only you see it" />
+          <NoteField id={item.id} />
         </View>
         <View style={[styles.part, styles.ruled]}>
-          <NoteField id={item.id} note={note} otherNote={otherNote} />
+          <Checklist item={item} />
         </View>
       </Card>
     </View>

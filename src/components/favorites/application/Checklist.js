@@ -4,6 +4,7 @@ import { APPLICATION_LIMITS } from '../../../domain/favorites/stages';
 import { countDone, describeSteps } from '../../../domain/favorites/progress';
 import { stepsToOffer } from '../../../domain/favorites/usualSteps';
 import { addSteps } from '../../../state/favorites/applications';
+import { useFavoriteField } from '../../../state/favorites/favorites';
 import { Button } from '../../ui/controls/Button';
 import { IconButton } from '../../ui/controls/IconButton';
 import { ProgressBar } from '../../ui/feedback/ProgressBar';
@@ -21,7 +22,8 @@ const NewStep = memo(function NewStep({ itemId, isFull }) {
   );
 });
 
-export const Checklist = memo(function Checklist({ item, steps }) {
+export function Checklist({ item }) {
+  const steps = useFavoriteField(item.id, 'steps');
   const offered = stepsToOffer(item.category, steps);
   return (
     <>
@@ -48,4 +50,4 @@ export const Checklist = memo(function Checklist({ item, steps }) {
       )}
     </>
   );
-});
+}

@@ -1,17 +1,15 @@
-import { memo } from 'react';
 import { Platform, View } from 'react-native';
 import { radius, space } from '../../../config/theme';
 import { noteError } from '../../../domain/favorites/applicationRules';
 import { confirm } from '../../../state/app/question';
 import { dismissOtherNote, setNote } from '../../../state/favorites/applications';
-import { loadWholeFavorite } from '../../../state/favorites/favorites';
+import { loadWholeFavorite, useFavoriteField } from '../../../state/favorites/favorites';
 import { FieldError } from '../../forms/FieldError';
 import { InputBox } from '../../forms/InputBox';
 import { NotOnDevice } from '../../item/detail/NotOnDevice';
 import { Text } from '../../ui/content/Text';
 import { Button } from '../../ui/controls/Button';
 import { themedStyles } from '../../ui/theming';
-import { PartTitle } from './PartTitle';
 
 /** What another device wrote meanwhile, when the two texts together are too long for one note. */
 function OtherNote({ id, text }) {
@@ -37,12 +35,13 @@ function OtherNote({ id, text }) {
   );
 }
 
-export const NoteField = memo(function NoteField({ id, note, otherNote }) {
+export function NoteField({ id }) {
   const styles = useStyles();
+  const note = useFavoriteField(id, 'note');
+  const otherNote = useFavoriteField(id, 'otherNote');
   const error = noteError(note);
   return (
     <>
-      <PartTitle title="My note" aside="Only you see it" />
       {note === undefined ? (
         <NotOnDevice what="Your note" onRetry={() => loadWholeFavorite(id)} />
       ) : (
@@ -60,7 +59,7 @@ export const NoteField = memo(function NoteField({ id, note, otherNote }) {
       {otherNote ? <OtherNote id={id} text={otherNote} /> : null}
     </>
   );
-});
+}
 
 const useStyles = themedStyles((colors) => ({
   // A phone's field grows with its text by itself.

@@ -15,7 +15,9 @@ function LeaveGuard() {
  * that cannot be kept asks first. `children({ text, submit })` draws the buttons in the field.
  */
 export function StepInput({ label, initial = '', isFull, onKeep, onDone, children, ...input }) {
-  const [text, setText] = useState(initial);
+  // Until the member types, it follows a rename on another device instead of undoing it.
+  const [typed, setTyped] = useState(null);
+  const text = typed ?? initial;
   const step = cleanLine(text);
   const error = stepError(step, { isFull });
 
@@ -26,7 +28,7 @@ export function StepInput({ label, initial = '', isFull, onKeep, onDone, childre
   function submit() {
     if (error) return;
     keep();
-    setText('');
+    setTyped(null);
     onDone?.();
   }
 
@@ -40,7 +42,7 @@ export function StepInput({ label, initial = '', isFull, onKeep, onDone, childre
         invalid={Boolean(error)}
         enterKeyHint="done"
         blurOnSubmit={step === ''}
-        onChangeText={setText}
+        onChangeText={setTyped}
         onSubmitEditing={submit}
         after={children({ text, submit })}
       />

@@ -1,12 +1,14 @@
+import { useState } from 'react';
 import { settings } from '../../../config/settings';
 import { calendarEntries, hasDayAhead } from '../../../domain/item/calendar';
 import { shareText } from '../../../domain/item/shareText';
 import { useToday } from '../../../state/app/device';
 import { shareAsText, textAction } from '../../../state/app/sharing';
 import { shareCalendarFile } from '../../../state/favorites/calendarExport';
+import { IconButton } from '../../ui/controls/IconButton';
 import { HandOverDialog } from './HandOverDialog';
 
-export function ShareDialog({ item, onClose }) {
+function ShareDialog({ item, onClose }) {
   const today = useToday();
   const choices = [
     {
@@ -25,4 +27,20 @@ export function ShareDialog({ item, onClose }) {
     },
   ];
   return <HandOverDialog title="Share" choices={choices} onClose={onClose} />;
+}
+
+export function ShareButton({ item }) {
+  const [sharing, setSharing] = useState(false);
+  return (
+    <>
+      <IconButton
+        round
+        icon="share"
+        color="secondary"
+        label="Share"
+        onPress={() => setSharing(true)}
+      />
+      {sharing && <ShareDialog item={item} onClose={() => setSharing(false)} />}
+    </>
+  );
 }
