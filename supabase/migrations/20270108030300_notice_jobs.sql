@@ -93,7 +93,7 @@ end;
 $$;
 
 -- A later change renews the member's one notice, which keeps its first "from" while it is unread.
--- A move back to that date is told as such: the member may have had a push about the one between.
+-- A move back to that date is told too: the member may have had a push about the one between.
 create function private.write_changes(p_job private.notice_jobs, p_members uuid[], p_at timestamptz)
 returns setof uuid
 language plpgsql set search_path = '' as $$
@@ -111,16 +111,10 @@ begin
     read_at = null,
     deadline = excluded.deadline,
     start_date = excluded.start_date,
-    (previous_deadline, previous_start_date) = (
-      select (since).previous_deadline, (since).previous_start_date
-      from (
-        select case
-          when known.read_at is null and (known.previous_deadline, known.previous_start_date)
-            is distinct from (excluded.deadline, excluded.start_date)
-          then known else excluded
-        end as since
-      ) chosen
-    )
+    previous_deadline = case when known.read_at is null
+      then known.previous_deadline else excluded.previous_deadline end,
+    previous_start_date = case when known.read_at is null
+      then known.previous_start_date else excluded.previous_start_date end
   returning user_id;
 end;
 $$;
@@ -195,6 +189,9 @@ declare
 begin
   perform private.lock_delivery();
   perform private.record_gateway(p_has_gateway);
+  -- Whoever holds a row that the batch needs, such as a bulk delete, may be waiting for the batch.
+  -- So it gives way, well before Postgres would end one of the two, and the worker calls again.
+  set local lock_timeout = '200ms';
   while room > 0 loop
     -- New items come last, so that a season's worth of them never holds up a reminder.
     select * into job from private.notice_jobs order by kind = 'new_item', id limit 1;
@@ -206,6 +203,9 @@ begin
     room := room - greatest(batch.used, least_cost);
   end loop;
   return json_build_object('reminders', reminders, 'more', room <= 0);
+exception
+  when lock_not_available then
+    return json_build_object('reminders', 0, 'more', true);
 end;
 $$;
 

@@ -32,6 +32,17 @@ test.each([
     'Moved from 12 Jan to 20 Jan',
     move({ previousStartDate: JAN_12, startDate: JAN_20 }),
   ],
+  [
+    'Deadline changed',
+    'Moved back to 20 Jan',
+    move({ previousDeadline: JAN_20, deadline: JAN_20 }),
+  ],
+  [
+    'Dates changed',
+    'Now back as they were',
+    move({ previousStartDate: JAN_20, startDate: JAN_20 }),
+  ],
+  ['Dates changed', 'Now back as they were', move({})],
   ['Withdrawn', 'No longer on offer', { kind: 'withdrawn', item: anItem({ status: 'archived' }) }],
   ['Withdrawn', 'Since restored', { kind: 'withdrawn' }],
 ])('a notice reads "%s: %s"', (label, detail, fields) => {

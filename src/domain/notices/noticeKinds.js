@@ -24,20 +24,33 @@ function describeReminder({ item, deadline = item.deadline }, today) {
   return { ...reminder, tone, detail: capitalize(left.label) };
 }
 
-function describeMove(from, to, today) {
+function wordMove(from, to, today) {
   if (!to) return `Was ${formatDay(from, today)}, now none`;
   if (!from) return `Now set for ${formatDay(to, today)}`;
+  if (from === to) return `Moved back to ${formatDay(to, today)}`;
   return `Moved from ${formatDay(from, today)} to ${formatDay(to, today)}`;
 }
 
-function describeChange({ deadline, previousDeadline, startDate, previousStartDate }, today) {
-  const [label, from, to] =
-    deadline || previousDeadline
-      ? ['Deadline changed', previousDeadline, deadline]
-      : ['Start date changed', previousStartDate, startDate];
+function describeMove(label, from, to, today) {
   const leavesLessTime = to && (!from || to < from);
   const tone = leavesLessTime ? 'warning' : 'accent';
-  return { label, icon: 'moved', tone, detail: describeMove(from, to, today) };
+  return { label, icon: 'moved', tone, detail: wordMove(from, to, today) };
+}
+
+// Either the start moved and came back, or a deadline was set and removed.
+const UNDONE = {
+  label: 'Dates changed',
+  icon: 'moved',
+  tone: 'accent',
+  detail: 'Now back as they were',
+};
+
+function describeChange({ deadline, previousDeadline, startDate, previousStartDate }, today) {
+  if (deadline || previousDeadline) {
+    return describeMove('Deadline changed', previousDeadline, deadline, today);
+  }
+  if (startDate === previousStartDate) return UNDONE;
+  return describeMove('Start date changed', previousStartDate, startDate, today);
 }
 
 const describeWithdrawal = ({ item }) => ({

@@ -10,18 +10,23 @@ const yearOf = (day) => day.slice(0, 4);
 function describeMove(name, from, to) {
   if (!to) return `${name} removed`;
   if (!from) return `${name} set for ${formatDay(to)}`;
+  if (from === to) return `${name} moved back to ${formatDay(to)}`;
   const format = (day) => formatDay(day) + (yearOf(from) === yearOf(to) ? '' : ` ${yearOf(day)}`);
   return `${name} moved from ${format(from)} to ${format(to)}`;
+}
+
+function describeChange({ deadline, previousDeadline, startDate, previousStartDate }) {
+  if (deadline || previousDeadline) return describeMove('Deadline', previousDeadline, deadline);
+  // Either the start moved and came back, or a deadline was set and removed.
+  if (startDate === previousStartDate) return 'Dates are back as they were';
+  return describeMove('Start date', previousStartDate, startDate);
 }
 
 // A reminder names the day: "in 3 days" would be wrong in some time zones, or when read tomorrow.
 const HEADLINES = {
   new_item: ({ category, count }) => (count > 1 ? `${count} new opportunities` : `New ${category}`),
   deadline_soon: ({ deadline }) => `Closes on ${formatDay(deadline)}`,
-  deadline_changed: ({ deadline, previousDeadline, startDate, previousStartDate }) =>
-    deadline || previousDeadline
-      ? describeMove('Deadline', previousDeadline, deadline)
-      : describeMove('Start date', previousStartDate, startDate),
+  deadline_changed: describeChange,
   withdrawn: () => 'Withdrawn',
 };
 

@@ -133,11 +133,24 @@ describe('a later move', () => {
     expect(await unreadCount(member)).toBe(0);
   });
 
-  test('back to the first date says so, since the first move may have been pushed', async () => {
+  test('back to the first date says so, and the one after still starts from that date', async () => {
     const item = await savedItem();
     expect(await change(item, { deadline: JAN_12 }, { deadline: JAN_20 })).toMatchObject([
-      { previousDeadline: JAN_12, deadline: JAN_20 },
+      { previousDeadline: JAN_20, deadline: JAN_20 },
     ]);
+    await continueDelivery();
+    expect(gateway.sends).toMatchObject([
+      { payload: { title: 'Deadline moved back to 20 January' } },
+    ]);
+    expect(await change(item, { deadline: JAN_5 })).toMatchObject([
+      { previousDeadline: JAN_20, deadline: JAN_5 },
+    ]);
+  });
+
+  test('that takes a new deadline away again claims no move of the start', async () => {
+    await change(await savedItem(STARTING), { deadline: JAN_12 }, { deadline: null });
+    await continueDelivery();
+    expect(gateway.sends).toMatchObject([{ payload: { title: 'Dates are back as they were' } }]);
   });
 });
 
