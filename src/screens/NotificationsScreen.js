@@ -1,8 +1,9 @@
 import { useCallback } from 'react';
+import { StyleSheet } from 'react-native';
 import { GuestInvite } from '../components/account/GuestInvite';
 import { FoldRow, RestOfFold } from '../components/notices/FoldRow';
-import { MarkAllRead } from '../components/notices/MarkAllRead';
 import { NoticeRow } from '../components/notices/NoticeRow';
+import { Button } from '../components/ui/controls/Button';
 import { RefreshButton } from '../components/ui/controls/RefreshButton';
 import { ListView } from '../components/ui/layout/ListView';
 import { Screen } from '../components/ui/layout/Screen';
@@ -13,7 +14,7 @@ import { useOpenItem } from '../hooks/useOpenItem';
 import { useMember } from '../state/account/session';
 import { reloadNotices } from '../state/notices/noticeCache';
 import { useUnreadCount } from '../state/notices/notices';
-import { markRead } from '../state/notices/readMarks';
+import { markAllRead, markRead } from '../state/notices/readMarks';
 import { useNoticeList } from '../state/notices/useNoticeList';
 
 const INVITATION = {
@@ -72,7 +73,15 @@ function MemberNotices({ memberId }) {
   return (
     <Screen>
       <ScreenTitle title="Notifications">
-        {unread > 0 && list.rows.length > 0 && <MarkAllRead />}
+        {unread > 0 && list.rows.length > 0 && (
+          <Button
+            small
+            kind="plain"
+            label="Mark all read"
+            onPress={markAllRead}
+            style={styles.markAll}
+          />
+        )}
         <RefreshButton onRefresh={reloadNotices} />
       </ScreenTitle>
       <ListView list={list} renderRow={renderRow} getRowType={rowType} empty={EMPTY} gap={0} />
@@ -90,3 +99,5 @@ export function NotificationsScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ markAll: { paddingHorizontal: 0 } });
