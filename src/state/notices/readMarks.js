@@ -6,6 +6,7 @@ import { currentMemberId } from '../account/session';
 import { queryClient } from '../app/queryClient';
 import { sendChanges, submit, waitingReads } from '../outbox/accountData';
 import { changeEntries, entriesAt, loadedNotices, noticeKeys, reloadNotices } from './noticeCache';
+import { restoreNoticeLists } from './storedNotices';
 
 /** Every load waits for this, so that no reply shows an opened notice as unread. */
 export async function sendReadMarks() {
@@ -47,7 +48,8 @@ export function markRead({ opportunityId, kind, createdAt }) {
 export async function markPushRead({ opportunityId, kind }) {
   const memberId = currentMemberId();
   const target = { opportunityId, kind };
-  if (!memberId) return;
+  await restoreNoticeLists();
+  if (!memberId || currentMemberId() !== memberId) return;
   if (!isRenewable(kind)) return markRead(target);
   const createdAt = await NoticeService.loadCreatedAt(memberId, target).catch(() => null);
   if (createdAt && currentMemberId() === memberId) markRead({ ...target, createdAt });

@@ -1,16 +1,23 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { isFold, noticeRows } from '../../domain/notices/noticeList';
 import { NoticeService } from '../../services/supabase/NoticeService';
 import { useToday } from '../app/device';
 import { usePagedQuery } from '../app/usePagedQuery';
 import { noticeKeys, reloadNotices } from './noticeCache';
 import { sendReadMarks } from './readMarks';
+import { restoreNoticeLists, useNoticesRestored } from './storedNotices';
 
-const useEntries = (memberId) =>
-  usePagedQuery(noticeKeys.list(memberId), async (last) => {
+function useEntries(memberId) {
+  useEffect(() => {
+    restoreNoticeLists();
+  }, [memberId]);
+
+  async function loadPage(last) {
     await sendReadMarks();
     return NoticeService.loadPage(memberId, last);
-  });
+  }
+  return usePagedQuery(noticeKeys.list(memberId), loadPage, { enabled: useNoticesRestored() });
+}
 
 const useFoldContents = (memberId, fold) =>
   usePagedQuery(noticeKeys.fold(memberId, fold?.id ?? null), async (last) => {
