@@ -59,6 +59,8 @@ test('a deletion whose reply is lost still ends here', async ({ app }) => {
 test('details are checked inline, cleaned and saved', async ({ app }) => {
   await app.signIn(member, 'Profile');
   await summary(app).click();
+  await expect(app.field('Email')).toHaveValue(member.email);
+  await expect(app.field('Email')).not.toBeEditable();
   await app.fill({ 'Display name': ' ', 'City or school': 'x'.repeat(81) });
   await app.press('Save');
   await app.sees('Enter your name');
@@ -76,6 +78,9 @@ test('typed details are not lost without a question', async ({ app, page }) => {
   await page.keyboard.press('Escape');
   await app.press('Keep editing');
   await expect(app.field('City or school')).toHaveValue('Almaty');
+  const asking = page.waitForEvent('dialog');
+  await page.close({ runBeforeUnload: true });
+  await (await asking).dismiss();
   await app.press('Cancel');
   await app.press('Discard');
   await summary(app).click();
@@ -113,14 +118,14 @@ test('reminder times chosen offline are counted by Sign out, and sent later', as
   page,
 }) => {
   await app.signIn(member, 'Profile');
-  await app.sees('A week before, the day before and the last day, at 09:00');
+  await app.sees('A week before, the day before and the last day, at 09:00 in the phone app');
   await app.goOffline();
   await app.press('Reminder times');
   for (const name of ['Two weeks before', 'A week before'])
     await page.getByRole('checkbox', { name }).click();
   await page.getByRole('radio', { name: '18:00' }).click();
   await app.press('Done');
-  await app.sees('Two weeks before, the day before and the last day, at 18:00');
+  await app.sees('Two weeks before, the day before and the last day, at 18:00 in the phone app');
   await app.sees('3 changes not sent yet');
   await app.press('Sign out');
   await app.sees('Sign out with 3 changes waiting?');
@@ -161,7 +166,11 @@ test('a denied permission shows its banner until the return from settings', asyn
   page,
 }) => {
   await page.addInitScript(() => (localStorage['fake-push-permission'] = 'denied'));
-  await app.signIn(member, 'Profile');
+  await app.signIn(member);
+  await app.text('Choose your alerts').click();
+  await app.press('Turn on alerts');
+  await app.sees('System settings block alerts');
+  await app.openTab('Profile');
   await app.sees('Push is off in system settings');
   await app.press('Open settings');
   await expect(app.text('Push is off in system settings')).toBeHidden();

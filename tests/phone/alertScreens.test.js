@@ -94,3 +94,12 @@ test('Profile says when system settings block alerts, and sends no test', async 
   await sees('Not sent: system settings block it');
   expect(shownTitles()).toEqual([]);
 }, 300_000);
+
+if (Platform.OS === 'android') {
+  test('Profile promises no news on a channel that is switched off', async () => {
+    const channels = new Map([['notices', { importance: AndroidImportance.NONE }]]);
+    await open('profile', { channels });
+    await sees('Push is off in system settings');
+    await sees('On this phone, news shows only in the app');
+  }, 300_000);
+}

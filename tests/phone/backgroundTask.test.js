@@ -1,8 +1,11 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { BackgroundTaskResult } from 'expo-background-task';
+import { Platform } from 'react-native';
 import {
   eventually,
   holdsAlarms,
   killApp,
+  loseRepliesOf,
   openApp,
   runInBackground,
   setHour,
@@ -32,6 +35,7 @@ beforeEach(async () => {
   await addFavorites(member, [item]);
   app = await openApp(member);
   await holdsAlarms([3, 9, 10]);
+  await eventually(async () => expect(await rowsOf('device_tokens', member)).toHaveLength(1));
 });
 
 test('with the app closed, a moved deadline moves the alarms', async () => {
@@ -50,6 +54,14 @@ test('what is unread is announced in one notification, and never again', async (
   await (await openApp()).signOut();
   await openApp(member);
   await publish(1);
+  expect(await announced()).toEqual(['New course']);
+});
+
+test('news that the system failed to show is announced by the next run', async () => {
+  await publish(1);
+  system.failing = true;
+  expect(await runInBackground()).toBe(BackgroundTaskResult.Failed);
+  system.failing = false;
   expect(await announced()).toEqual(['New course']);
 });
 
@@ -89,20 +101,44 @@ test('a run that cannot reach the server keeps the alarms, and the news for the 
 });
 
 test('signing out offline silences the phone at once, and the task releases the token later', async () => {
-  await eventually(async () => expect(await rowsOf('device_tokens', member)).toHaveLength(1));
   await system.deliver(system.pending.get(inDays(3)));
   setOnline(false);
   await app.signOut();
   await holdsAlarms([]);
   await eventually(() => expect(shownTitles()).toEqual([]));
-  expect(system.takesPushes).toBe(false);
+  // Android gives up its token only with a connection.
+  expect(system.takesPushes).toBe(Platform.OS === 'android');
   await app.reconcileDevice();
   expect(await rowsOf('device_tokens', member)).toHaveLength(1);
 
   setOnline(true);
   await runInBackground();
   expect(await rowsOf('device_tokens', member)).toEqual([]);
+  expect(system.takesPushes).toBe(false);
   expect(system.tasks.size).toBe(0);
+});
+
+test('a token whose registration was never confirmed is given up too', async () => {
+  await app.signOut();
+  await app.reconcileDevice();
+  loseRepliesOf('register_device');
+  await app.signIn(member);
+  await eventually(async () => expect(await rowsOf('device_tokens', member)).toHaveLength(1));
+  setOnline(false);
+  await app.signOut();
+  await app.reconcileDevice();
+
+  setOnline(true);
+  if (system.tasks.size > 0) await runInBackground();
+  expect([system.takesPushes, system.tasks.size]).toEqual([false, 0]);
+});
+
+test('a sign-out that was cut short by a kill is finished by the task', async () => {
+  killApp();
+  const keys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.removeItem(keys.find((key) => key.endsWith('device/member')));
+  await runInBackground();
+  expect([system.pending.size, system.takesPushes]).toEqual([0, false]);
 });
 
 test('an app that was put to sleep offline finds its connection when the task wakes it', async () => {

@@ -1,6 +1,8 @@
 // Runs the app's state without its screens, and can kill and start it as the system does.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { setHours } from 'date-fns/setHours';
+import withRetries from 'fetch-retry';
+import debounce from 'lodash.debounce';
 import { setTimeout as pause } from 'node:timers/promises';
 import { localMidnight, localToday, shiftDay, toDay } from '../../src/domain/dates.js';
 import { clearItems } from './backend.js';
@@ -14,7 +16,15 @@ const TIMERS = ['Timeout', 'Interval', 'Immediate'].flatMap((name) => [
   `clear${name}`,
 ]);
 
-let online = true;
+// These outlive a restart: the disk, a library that is slow to load, and two with shorter waits.
+const KEPT = {
+  '@react-native-async-storage/async-storage': AsyncStorage,
+  '@supabase/supabase-js': require('@supabase/supabase-js'),
+  'fetch-retry': (send, options) => withRetries(send, { ...options, retryDelay: 0 }),
+  'lodash.debounce': (task) => debounce(task, 20),
+};
+
+let lostReplies = null;
 let stopWatching;
 
 export const setHour = (hour) =>
@@ -25,20 +35,27 @@ export const setHour = (hour) =>
   });
 
 export function setOnline(value) {
-  online = value;
+  system.online = value;
+}
+
+/** The server goes on doing this RPC, but its answers never come back. */
+export function loseRepliesOf(rpc) {
+  lostReplies = rpc;
 }
 
 export function killApp() {
   stopWatching?.();
   system.killApp();
   // Each run gets its own, so that a killed one's retries reach nobody.
-  globalThis.fetch = function fetchOfRun(...request) {
-    return online && globalThis.fetch === fetchOfRun
-      ? realFetch(...request)
-      : Promise.reject(new TypeError('Network request failed'));
+  globalThis.fetch = async function fetchOfRun(url, options) {
+    const reply =
+      system.online && globalThis.fetch === fetchOfRun && (await realFetch(url, options));
+    if (!reply || String(url).endsWith(`/rpc/${lostReplies}`))
+      throw new TypeError('Network request failed');
+    return reply;
   };
   jest.resetModules();
-  jest.doMock('@react-native-async-storage/async-storage', () => AsyncStorage);
+  for (const [name, kept] of Object.entries(KEPT)) jest.doMock(name, () => kept);
 }
 
 function loadBundle() {
@@ -90,12 +107,12 @@ export async function openApp(member) {
 }
 
 export async function eventually(check) {
-  for (let triesLeft = 400; ; triesLeft -= 1) {
+  for (let triesLeft = 1000; ; triesLeft -= 1) {
     try {
       return await check();
     } catch (error) {
       if (triesLeft === 0) throw error;
-      await pause(50);
+      await pause(20);
     }
   }
 }
@@ -124,6 +141,7 @@ export function startEachOnNewPhone() {
   });
   afterEach(async () => {
     setOnline(true);
+    loseRepliesOf(null);
     if (require('../../src/state/account/session').currentMemberId())
       await require('../../src/state/account/account').signOut();
     await require('../../src/state/notices/alerts/push').reconcileDevice();

@@ -14,6 +14,7 @@ const newPhone = () => ({
   prompts: 0,
   token: `token-${crypto.randomUUID()}`,
   takesPushes: false,
+  online: true,
   failing: false,
   pending: new Map(),
   shown: new Map(),
@@ -122,7 +123,10 @@ const NATIVE_MODULES = {
       // Without a connection, iOS never answers.
       return new Promise((resolve) => system.token && resolve(system.token));
     },
-    unregisterForNotificationsAsync: async () => (system.takesPushes = false),
+    async unregisterForNotificationsAsync() {
+      if (onAndroid && !system.online) throw new Error('SERVICE_NOT_AVAILABLE');
+      system.takesPushes = false;
+    },
   },
   ExpoNotificationsEmitter: {
     getLastNotificationResponse: () => system.lastTap,

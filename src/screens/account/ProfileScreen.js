@@ -24,7 +24,7 @@ const INVITATION = {
     {
       icon: 'options',
       tone: 'internship',
-      title: 'Your own alerts',
+      title: 'Your own notifications',
       detail: 'Choose the kinds you hear about',
     },
     {

@@ -1,6 +1,6 @@
 import { AlarmService } from '../../../services/device/alerts/AlarmService';
 import { changeProfile } from '../../../state/account/profile';
-import { usePermission } from '../../../state/notices/alerts/permission';
+import { useBlocked, usePermission } from '../../../state/notices/alerts/permission';
 import { allowAlerts, usePush } from '../../../state/notices/alerts/push';
 import { SwitchRow } from '../../forms/SwitchRow';
 import { RowGroup } from '../../ui/content/RowGroup';
@@ -11,13 +11,16 @@ import { TestAlertRow } from './TestAlertRow';
 /** What really reaches this device while the app is closed. */
 function useReach({ hasGateway, pushEnabled }) {
   const permission = usePermission();
+  const blocked = useBlocked();
   const { token, runsInBackground } = usePush();
   if (!pushEnabled) return 'Off, so nothing rings';
   if (!AlarmService.canRing) return 'For the phone app';
   if (permission !== 'granted') return 'Not allowed on this phone';
-  if (hasGateway && token) return 'Even while the app is closed';
-  if (!hasGateway && runsInBackground) return 'News comes when this phone next checks';
-  return 'On this phone, news shows only in the app';
+  if (blocked.notices || !(hasGateway ? token : runsInBackground))
+    return 'On this phone, news shows only in the app';
+  return hasGateway
+    ? 'Even while the app is closed'
+    : 'News comes when the phone lets the app check';
 }
 
 function handlePushSwitch(pushEnabled) {

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { space } from '../../../config/theme';
 import { CATEGORIES } from '../../../domain/categories';
 import { dismissAlertsSetup, useAlertsSetup } from '../../../state/notices/alerts/alertsSetup';
-import { usePermission } from '../../../state/notices/alerts/permission';
+import { pointToSettings, usePermission } from '../../../state/notices/alerts/permission';
 import { allowAlerts } from '../../../state/notices/alerts/push';
 import { changeProfile, setCategoryAlerts, useMemberProfile } from '../../../state/account/profile';
 import { Button } from '../../ui/controls/Button';
@@ -12,18 +12,18 @@ import { CategoryGrid } from '../../item/CategoryGrid';
 import { IconButton } from '../../ui/controls/IconButton';
 import { InfoRow } from '../../ui/content/InfoRow';
 import { Fill, Row } from '../../ui/content/Row';
+import { Text } from '../../ui/content/Text';
+
+async function handleTurnOn() {
+  changeProfile({ pushEnabled: true });
+  dismissAlertsSetup();
+  if ((await allowAlerts()) === 'denied') pointToSettings('System settings block alerts');
+}
 
 function KindChoice() {
   const categories = useMemberProfile()?.categories ?? CATEGORIES;
   const isOn = (category) => categories.includes(category);
   const canAlert = usePermission() !== 'unavailable';
-
-  function handleTurnOn() {
-    changeProfile({ pushEnabled: true });
-    allowAlerts();
-    dismissAlertsSetup();
-  }
-
   return (
     <>
       <CategoryGrid
@@ -33,7 +33,12 @@ function KindChoice() {
       {canAlert ? (
         <Button label="Turn on alerts" onPress={handleTurnOn} />
       ) : (
-        <Button label="Done" onPress={dismissAlertsSetup} />
+        <>
+          <Text variant="caption" color="muted">
+            Nothing rings in a browser. News waits in the Notifications tab.
+          </Text>
+          <Button label="Done" onPress={dismissAlertsSetup} />
+        </>
       )}
     </>
   );

@@ -1,22 +1,24 @@
-import { useAlarms } from '../../../state/notices/alerts/alarms';
-import { openSystemSettings, usePermission } from '../../../state/notices/alerts/permission';
+import {
+  openSystemSettings,
+  useBlocked,
+  usePermission,
+} from '../../../state/notices/alerts/permission';
 import { allowAlerts } from '../../../state/notices/alerts/push';
 import { Banner } from '../../ui/feedback/Banner';
 
 /** Says when the system stands between the member and the alerts that they chose. */
 export function PermissionBanner({ profile }) {
   const permission = usePermission();
-  const blocked = useAlarms((state) => state.blocked) && profile?.deadlineReminders;
-  if (permission === 'denied' || blocked) {
+  const blocked = useBlocked();
+  const pushIsOff = permission === 'denied' || blocked.notices;
+  if (pushIsOff || (blocked.reminders && profile?.deadlineReminders)) {
     return (
       <Banner
         icon="alertsOff"
         title={
-          permission === 'denied'
-            ? 'Push is off in system settings'
-            : 'Reminders are off in system settings'
+          pushIsOff ? 'Push is off in system settings' : 'Reminders are off in system settings'
         }
-        message="Notices still arrive in the Notifications tab."
+        message="Notices still arrive in the app."
         action={{ label: 'Open settings', onPress: openSystemSettings }}
       />
     );

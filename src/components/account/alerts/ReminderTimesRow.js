@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { LEAD_DAYS, wantsAlarms } from '../../../domain/alarms/plan';
 import { describeTimes, formatHour, LEAD_LABELS } from '../../../domain/alarms/wording';
 import { REMINDER_LEAD_DAYS } from '../../../domain/notices/noticeKinds';
+import { AlarmService } from '../../../services/device/alerts/AlarmService';
 import { changeProfile, setAlarmDay } from '../../../state/account/profile';
 import { Checkbox } from '../../forms/Checkbox';
 import { RadioGroup } from '../../forms/RadioGroup';
@@ -17,11 +18,12 @@ const HOURS = Array.from({ length: 24 - FIRST_HOUR }, (_, index) => ({
 
 export function ReminderTimesRow({ profile }) {
   const isOn = wantsAlarms(profile);
+  const where = AlarmService.canRing ? '' : ' in the phone app';
   return (
     <SheetRow
       icon="reminder"
       title="Reminder times"
-      detail={isOn ? describeTimes(profile) : 'Off'}
+      detail={isOn ? describeTimes(profile) + where : 'Off'}
       sheet={{ message: 'The phone app rings once a day at most, even offline.' }}
     >
       {!isOn && (

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { deleteAccount } from '../../../state/account/account';
-import { useSession } from '../../../state/account/session';
 import { showToast } from '../../../state/app/toast';
 import { useAction } from '../../../state/app/useAction';
 import { Banner } from '../../ui/feedback/Banner';
@@ -15,10 +14,6 @@ export function DeleteAccountDialog({ onClose }) {
   const [typed, setTyped] = useState('');
   const [error, setError] = useState(null);
   const [deleting, run] = useAction(setError);
-  // A dialog would cover Sign in, which opens if the session turns out to be over.
-  const signingIn = useSession((state) => state.prompt !== null);
-  if (signingIn) return null;
-
   const word = typed.trim();
   const handleDelete = () =>
     run(() => deleteAccount().then(() => showToast('Your account was deleted')));

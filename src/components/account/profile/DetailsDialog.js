@@ -1,11 +1,26 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
+import { View } from 'react-native';
 import { checkAccountFields, PROFILE_LIMITS } from '../../../domain/account/accountRules';
+import { AppService } from '../../../services/device/AppService';
 import { changeProfile } from '../../../state/account/profile';
 import { useCheckedForm } from '../../../state/app/useCheckedForm';
+import { InputBox } from '../../forms/InputBox';
 import { TextField } from '../../forms/TextField';
+import { Text } from '../../ui/content/Text';
 import { Button } from '../../ui/controls/Button';
 import { Dialog } from '../../ui/overlays/Dialog';
+import { themedStyles } from '../../ui/theming';
+
+function ReadOnlyEmail({ email }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.field}>
+      <Text variant="detailStrong">Email</Text>
+      <InputBox aria-label="Email" value={email} readOnly style={styles.readOnly} />
+    </View>
+  );
+}
 
 export function DetailsDialog({ profile, email, onClose }) {
   const [leaving, setLeaving] = useState(false);
@@ -14,6 +29,7 @@ export function DetailsDialog({ profile, email, onClose }) {
     mode: 'onChange',
   });
   const { dirtyFields, isDirty } = form.formState;
+  useEffect(() => (isDirty ? AppService.askBeforeClosing() : undefined), [isDirty]);
 
   // Only what was edited, so that another device's change to the other field stands.
   const handleSave = form.handleSubmit(({ displayName, place }) => {
@@ -35,11 +51,7 @@ export function DetailsDialog({ profile, email, onClose }) {
     );
   }
   return (
-    <Dialog
-      title="Your details"
-      message={`You sign in as ${email}.`}
-      onClose={isDirty ? () => setLeaving(true) : onClose}
-    >
+    <Dialog title="Your details" onClose={isDirty ? () => setLeaving(true) : onClose}>
       <FormProvider {...form}>
         <TextField
           name="displayName"
@@ -49,6 +61,7 @@ export function DetailsDialog({ profile, email, onClose }) {
           limit={PROFILE_LIMITS.displayName}
           next="place"
         />
+        <ReadOnlyEmail email={email} />
         <TextField
           name="place"
           label="City or school"
@@ -62,3 +75,8 @@ export function DetailsDialog({ profile, email, onClose }) {
     </Dialog>
   );
 }
+
+const useStyles = themedStyles((colors) => ({
+  field: { gap: 6 },
+  readOnly: { borderColor: colors.line, backgroundColor: colors.sunken },
+}));

@@ -76,5 +76,8 @@ export const AlarmService = {
       trigger: { channelId: CHANNELS[channel] },
     }),
 
-  areRemindersBlocked: () => isChannelBlocked(CHANNELS.reminders),
+  readBlocked: async () => ({
+    notices: await isChannelBlocked(CHANNELS.notices),
+    reminders: await isChannelBlocked(CHANNELS.reminders),
+  }),
 };

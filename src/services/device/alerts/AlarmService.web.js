@@ -4,5 +4,5 @@ export const AlarmService = {
   pendingDays: async () => [],
   async hold() {},
   async show() {},
-  areRemindersBlocked: async () => false,
+  readBlocked: async () => ({ notices: false, reminders: false }),
 };

@@ -6,8 +6,10 @@ import { Platform } from 'react-native';
 import { DiskService } from '../DiskService';
 import { prepareChannels } from './channels';
 
+const ON_ANDROID = Platform.OS === 'android';
+
 // Expo Go on Android has no remote push, and its token calls throw. Local alerts work there.
-const hasTokens = () => !(Platform.OS === 'android' && isRunningInExpoGo());
+const hasTokens = () => !(ON_ANDROID && isRunningInExpoGo());
 
 /** Prompts only if `ask`. The same permission covers pushes and the phone's own alarms. */
 async function readPermission({ ask }) {

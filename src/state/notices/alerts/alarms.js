@@ -14,14 +14,12 @@ import { refreshPermission, usePermission } from './permission';
 
 /**
  * `clock` is the latest plan's. `fullAfter` is its last day, when the phone has room for no more.
- * `needsSync` means that the device lacks what a plan is made from, and `blocked` that Android's
- * settings silence the reminders alone.
+ * `needsSync` means that the device lacks what a plan is made from.
  */
 export const useAlarms = create(() => ({
   clock: null,
   fullAfter: null,
   needsSync: false,
-  blocked: false,
   failed: false,
 }));
 
@@ -50,12 +48,7 @@ async function follow(makePlan) {
   await AlarmService.hold(alarms.map(withMessage));
   if (record || alarms.length > 0)
     await DiskService.device.cache({ alarms: recordAlarms(clock, alarms) });
-  return {
-    clock,
-    needsSync: false,
-    fullAfter: alarms[MAX_ALARMS - 1]?.day ?? null,
-    blocked: await AlarmService.areRemindersBlocked(),
-  };
+  return { clock, needsSync: false, fullAfter: alarms[MAX_ALARMS - 1]?.day ?? null };
 }
 
 const report = (task) =>

@@ -1,7 +1,7 @@
 // The two ways in which news reaches a closed app: this device's push token, and the background task.
 import { create } from 'zustand';
 import { oneAtATime } from '../../../domain/oneAtATime';
-import { isText, shaped } from '../../../domain/shapes';
+import { isText, orNull, shaped } from '../../../domain/shapes';
 import { BackgroundService } from '../../../services/device/alerts/BackgroundService';
 import { PushGateway } from '../../../services/device/alerts/PushGateway';
 import { DiskService } from '../../../services/device/DiskService';
@@ -16,11 +16,18 @@ const inOrder = oneAtATime();
 const attempt = (task) => inOrder(task).catch(() => {});
 
 // Registering once a run also restores a token that the server has dropped.
-let registeredId = null;
+let registeredId;
 let unregistering;
 
 const readReceipt = () =>
-  DiskService.device.read('pushReceipt', shaped({ id: isText, token: isText }));
+  DiskService.device.read('pushReceipt', shaped({ id: orNull(isText), token: isText }));
+const keepReceipt = (pushReceipt) => DiskService.device.write({ pushReceipt });
+
+function giveUpToken() {
+  const outcome = PushGateway.unregister();
+  unregistering = outcome.catch(() => {});
+  return outcome;
+}
 
 async function matchServer() {
   const memberId = currentMemberId();
@@ -28,13 +35,17 @@ async function matchServer() {
   let receipt = await readReceipt();
 
   if (receipt && (receipt.memberId !== memberId || (token && receipt.token !== token))) {
-    await DeviceTokenService.release(receipt);
-    await DiskService.device.write({ pushReceipt: undefined });
+    if (receipt.id) await DeviceTokenService.release(receipt);
+    // Again, since Android could not if the sign-out was offline.
+    if (!currentMemberId()) await giveUpToken();
+    await keepReceipt(undefined);
     receipt = undefined;
   }
-  if (memberId && token && receipt?.id !== registeredId) {
+  if (memberId && token && (!receipt || receipt.id !== registeredId)) {
+    // Without an id at first, so that a lost reply cannot hide the token from a sign-out.
+    if (!receipt) await keepReceipt({ id: null, token, memberId });
     registeredId = await DeviceTokenService.register(memberId, { token, platform });
-    await DiskService.device.write({ pushReceipt: { id: registeredId, token, memberId } });
+    await keepReceipt({ id: registeredId, token, memberId });
   }
 }
 
@@ -50,17 +61,23 @@ export function reconcileDevice() {
   return attempt(matchBackgroundTask);
 }
 
-export async function syncPush({ ask = false } = {}) {
+export async function syncPush() {
   // First, since the system can take long over a token and a former member's must go now.
   reconcileDevice();
-  if (!currentMemberId() || (await refreshPermission({ ask })) !== 'granted') return;
+  if (!currentMemberId() || (await refreshPermission()) !== 'granted') return;
   await unregistering;
+  if (!currentMemberId()) return;
   const { token, platform } = await PushGateway.register({ ask: false }).catch(() => ({}));
   if (token) usePush.setState({ token, platform });
   await attempt(matchServer);
 }
 
-export const allowAlerts = () => syncPush({ ask: true });
+/** Puts the system's question, if it still can, and gives the permission. */
+export async function allowAlerts() {
+  const permission = await refreshPermission({ ask: true });
+  syncPush();
+  return permission;
+}
 
 export function replaceToken(token) {
   // Before the first registration the event only echoes register().
@@ -71,6 +88,6 @@ export function replaceToken(token) {
 
 export function leavePush() {
   usePush.setState({ token: null });
-  unregistering = PushGateway.unregister().catch(() => {});
+  giveUpToken();
   reconcileDevice();
 }

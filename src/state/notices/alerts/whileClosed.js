@@ -17,20 +17,27 @@ import { reconcileDevice } from './push';
 
 const inOrder = oneAtATime();
 
-/** Stands in for a push, with one notification for all that is unread and not yet announced. */
+/**
+ * Stands in for a push, with one notification for all that is unread and not yet announced. One time
+ * marks the place, because the server commits notices in the order of their times.
+ */
 async function announceUnread(memberId) {
   const disk = DiskService.account(memberId);
-  const news = await NoticeService.loadUnannounced(
-    memberId,
-    (await disk.read('announced', isText)) ?? null,
-  );
+  const announced = await disk.read('announced', isText);
+  const news = await NoticeService.loadUnannounced(memberId, announced ?? null);
   if (!news || memberId !== currentMemberId()) return;
 
   const { hasGateway } = readProfile();
   if (!hasGateway && isQuietHour(new Date().getHours())) return;
   // Stored first, and for what a gateway pushed too, so that nothing is ever announced twice.
   await disk.write({ announced: news.newestAt });
-  if (!hasGateway) await AlarmService.show(noticeAlert(news, localToday()), 'notices');
+  if (hasGateway) return;
+  try {
+    await AlarmService.show(noticeAlert(news, localToday()), 'notices');
+  } catch (error) {
+    await disk.write({ announced });
+    throw error;
+  }
 }
 
 /** The background task's work. The system may have started the app for this alone. */
@@ -38,14 +45,12 @@ export const catchUpWhileClosed = () =>
   inOrder(async () => {
     // A sleeping app hears nothing of the network, and may still believe that it is offline.
     await Promise.all([restoreDevice(), NetworkService.recheck()]);
-    await reconcileDevice();
     const memberId = currentMemberId();
-    if (!memberId) return;
-
     const permission = await refreshPermission();
     // Before the network too: a new time zone needs no server, and the system may cut us short.
     await syncAlarms();
-    if (!(await syncAccount())) return;
+    await reconcileDevice();
+    if (!memberId || !(await syncAccount())) return;
     await syncAlarms();
     if (permission === 'granted' && readProfile()?.pushEnabled) await announceUnread(memberId);
   });
