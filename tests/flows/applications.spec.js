@@ -215,7 +215,7 @@ test('a note that the device no longer has needs a connection, and never looks e
   const mend = await app.breakCalls();
   await page.addInitScript(() => {
     const texts = Object.keys(localStorage).filter((key) =>
-      /cache\/(notes|descriptions)|device\/feed/.test(key),
+      /cache\/(notes|descriptions)|device\/(cache\/)?feed/.test(key),
     );
     texts.forEach((key) => localStorage.removeItem(key));
   });

@@ -59,8 +59,12 @@ test('the agenda runs by deadline, folds closed ones away, and is filtered by st
 });
 
 test('the list is exported offline, as a calendar and as a spreadsheet', async ({ app }) => {
-  await openWith(app, [...TERM, { title: 'Sent early', stage: 'applied' }]);
-  await expect.poll(async () => `${await app.storedKeys()}`).toContain('cache/descriptions');
+  const { items } = await openWith(app, [...TERM, { title: 'Sent early', stage: 'applied' }]);
+  const storedDescriptions = () =>
+    Object.keys(localStorage)
+      .filter((key) => key.includes('cache/descriptions'))
+      .flatMap((key) => Object.keys(JSON.parse(localStorage[key])));
+  await expect.poll(() => app.page.evaluate(storedDescriptions)).toHaveLength(items.length);
   await app.reload();
   await app.sees('Tonight');
   await app.goOffline();

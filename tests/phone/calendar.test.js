@@ -93,14 +93,24 @@ test('all deadlines go in the main calendar, and a second time move instead of d
   });
   expect(toast()).toBe('1 deadline is in your calendar');
 
-  const notes = `Bring a photo\n${event.notes}`;
+  const own = { title: 'Camp!', notes: `Bring a photo\n${event.notes}`, location: 'Room 4' };
+  const ownAlarm = { relativeOffset: -600 };
   Calendar.getEventsAsync.mockResolvedValueOnce([
     { id: 'dentist', notes: null },
-    { id: 'ours', notes },
+    { id: 'ours', ...own, alarms: [ownAlarm, ...event.alarms] },
   ]);
   await addDeadlinesToCalendar([deadlineEntry({ ...item, deadline: '2090-02-10' }, new Date())]);
   expect(Calendar.createEventAsync).toHaveBeenCalledTimes(1);
-  expect(Calendar.updateEventAsync.mock.calls).toMatchObject([['ours', { notes }]]);
+  expect(Calendar.updateEventAsync.mock.calls).toMatchObject([
+    [
+      'ours',
+      {
+        ...own,
+        alarms: [ownAlarm, ...event.alarms],
+        startDate: new Date(Platform.OS === 'ios' ? '2090-02-10T12:00' : '2090-02-10'),
+      },
+    ],
+  ]);
 });
 
 test('without permission nothing is added, and the member is told why', async () => {

@@ -34,6 +34,20 @@ const toStoredEvent = (entry) => ({
   }),
 });
 
+/** An update replaces every field, so those that the member may have changed are given back. */
+function movedEvent({ title, notes, location, alarms }, event) {
+  const kept = alarms ?? [];
+  const isNew = (alarm) =>
+    !kept.some(({ relativeOffset }) => relativeOffset === alarm.relativeOffset);
+  return {
+    ...event,
+    title,
+    notes,
+    location: location ?? '',
+    alarms: [...kept, ...event.alarms.filter(isNew)],
+  };
+}
+
 async function mainCalendar() {
   if (Platform.OS === 'ios') return Calendar.getDefaultCalendarAsync();
   const writable = (await Calendar.getCalendarsAsync()).filter(
@@ -75,8 +89,7 @@ export const CalendarService = {
       const link = appLink(entry);
       const earlier = present.find(({ notes }) => notes?.includes(link));
       const event = toStoredEvent(entry);
-      // The member may have written in the notes since.
-      if (earlier) await Calendar.updateEventAsync(earlier.id, { ...event, notes: earlier.notes });
+      if (earlier) await Calendar.updateEventAsync(earlier.id, movedEvent(earlier, event));
       else await Calendar.createEventAsync(calendar.id, event);
     }
     return 'added';
