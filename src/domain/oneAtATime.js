@@ -18,3 +18,9 @@ export function sharingRuns(task) {
       return task();
     }));
 }
+
+/** Gives a function that calls `make` the first time, and gives the same result ever after. */
+export function once(make) {
+  let result;
+  return () => (result ??= make());
+}

@@ -12,11 +12,17 @@ from public.favorites favorite
 join public.opportunities item on item.id = favorite.opportunity_id
 where item.status <> 'draft';
 
+-- Tells one version of a favorite's notes from another.
+create function private.note_tag(p_note text, p_other_note text) returns integer
+language sql immutable set search_path = '' as $$
+  select hash_record((p_note, p_other_note));
+$$;
+
 create view private.favorite_replies as
 select
   user_id, id, stamp, stage, steps, updated_at as "updatedAt",
   case when note <> '' or other_note <> '' then json_build_object(
-    'tag', hash_record((note, other_note)), 'note', note, 'otherNote', other_note
+    'tag', private.note_tag(note, other_note), 'note', note, 'otherNote', other_note
   ) end as notes
 from private.stamped_favorites;
 
@@ -116,6 +122,7 @@ end;
 $$;
 
 revoke all on private.stamped_favorites, private.favorite_replies from public, anon, authenticated;
-revoke all on function private.profile_json, private.batches_applied from public, anon, authenticated;
+revoke all on function private.note_tag, private.profile_json, private.batches_applied
+  from public, anon, authenticated;
 revoke all on function public.compare_account, public.get_favorites from public, anon;
 grant execute on function public.compare_account, public.get_favorites to authenticated;

@@ -22,6 +22,19 @@ begin
 end;
 $$;
 
+-- Whether the device that removes a favorite knew what would go with it. p_seen is null if it knew
+-- of no work, and otherwise names the notes that it had and the edit that it was typing.
+create function private.has_seen_work(p_favorite public.favorites, p_seen jsonb) returns boolean
+language sql immutable set search_path = '' as $$
+  select case
+    when p_favorite.note || p_favorite.other_note = '' then
+      p_seen is not null or (p_favorite.stage = 'saved' and p_favorite.steps = '[]')
+    else p_seen = '"all"'
+      or p_seen -> 'noteTag' = to_jsonb(private.note_tag(p_favorite.note, p_favorite.other_note))
+      or (p_favorite.other_note = '' and p_favorite.note_edit = md5((p_seen ->> 'edit') || p_favorite.note))
+  end;
+$$;
+
 -- All of a batch's hearts at once, removals first so that they make room. An item's last one wins.
 create function private.apply_hearts(p_member uuid, p_changes jsonb)
 returns table (index bigint, reason text)
@@ -32,26 +45,25 @@ begin
   select
     array_agg(id order by ordinality) filter (where value) as saves,
     array_agg(id) filter (where not value) as removals,
-    array_agg(id) filter (where "noteSeen") as notes_seen,
+    jsonb_object_agg(id, seen) filter (where seen is not null) as seen,
     array_agg(id) as ids,
     array_agg(ordinality - 1) as indexes
   into hearts
   from (
-    select distinct on (id) id::uuid, value::boolean, "noteSeen", ordinality
+    select distinct on (id) id::uuid, value::boolean, seen, ordinality
     from rows from (
-      jsonb_to_recordset(p_changes) as (kind text, id text, value jsonb, "noteSeen" boolean)
+      jsonb_to_recordset(p_changes) as (kind text, id text, value jsonb, seen jsonb)
     ) with ordinality
     where kind = 'saved'
     order by id, ordinality desc
   ) last_hearts;
 
   if hearts.removals is not null then
-    -- A device that has not seen the note offered no Undo for it.
-    delete from public.favorites
+    delete from public.favorites favorite
     where user_id = p_member and opportunity_id = any (hearts.removals)
-      and (note || other_note = '' or opportunity_id = any (hearts.notes_seen));
+      and private.has_seen_work(favorite, hearts.seen -> opportunity_id::text);
     return query
-      select hearts.indexes[array_position(hearts.ids, opportunity_id)], 'unseenNote'
+      select hearts.indexes[array_position(hearts.ids, opportunity_id)], 'unseenWork'
       from public.favorites where user_id = p_member and opportunity_id = any (hearts.removals);
   end if;
   if hearts.saves is not null then
@@ -175,7 +187,7 @@ begin
     return json_build_object('applied', false, 'version', private.batches_applied(p_member));
   end if;
   hearts := to_jsonb(array(
-    select jsonb_build_object('kind', 'saved', 'id', id, 'value', saved, 'noteSeen', true)
+    select jsonb_build_object('kind', 'saved', 'id', id, 'value', saved, 'seen', 'all')
     from jsonb_to_recordset(p_changes) change (id uuid, saved boolean)
   ));
   if hearts @> '[{"id": null}]' or hearts @> '[{"value": null}]' then
@@ -187,7 +199,7 @@ begin
 end;
 $$;
 
-revoke all on function private.begin_batch, private.apply_hearts, private.change_profile,
-  private.apply_edits, private.favorites_json from public, anon, authenticated;
+revoke all on function private.begin_batch, private.has_seen_work, private.apply_hearts,
+  private.change_profile, private.apply_edits, private.favorites_json from public, anon, authenticated;
 revoke all on function public.apply_changes from public, anon;
 grant execute on function public.apply_changes to authenticated;

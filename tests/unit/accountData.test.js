@@ -17,12 +17,12 @@ test('refusals are told once for each reason, and typed text is given back', () 
     { ...camp, kind: 'note', value: 'Ask Dana' },
     { ...camp, kind: 'step', value: 'Essay' },
     { ...camp, kind: 'step', value: null },
-    { kind: 'saved', id: 'b', title: 'Travel Fund', value: false, reason: 'unseenNote' },
+    { kind: 'saved', id: 'b', title: 'Travel Fund', value: false, reason: 'unseenWork' },
     { kind: 'setting', id: 'alarmHour', value: 24, reason: 'invalid' },
   ];
   expect(describeRefusals(refusals).split('. ')).toEqual([
     '“Math Camp” is no longer available, so it wasn’t saved',
-    '“Travel Fund” stays in Favorites, as it has a note from another device',
+    '“Travel Fund” stays in Favorites, as you worked on it on another device',
     '1 change couldn’t be saved',
   ]);
   expect(refusedText(refusals)).toBe('Ask Dana\n\nEssay');

@@ -11,10 +11,10 @@ const SENTENCES = {
       ? `${nameOf(first)} is no longer available, so it wasn’t saved`
       : `${count} opportunities are no longer available, so they weren’t saved`,
   full: () => TOO_MANY_FAVORITES,
-  unseenNote: (first, count) =>
+  unseenWork: (first, count) =>
     count === 1
-      ? `${nameOf(first)} stays in Favorites, as it has a note from another device`
-      : `${count} opportunities stay in Favorites, as they have notes from another device`,
+      ? `${nameOf(first)} stays in Favorites, as you worked on it on another device`
+      : `${count} opportunities stay in Favorites, as you worked on them on another device`,
   checklistFull: (first) =>
     `${nameOf(first)} has ${APPLICATION_LIMITS.steps} steps with those from another device, so no more fit`,
 };

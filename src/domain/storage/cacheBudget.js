@@ -1,13 +1,13 @@
 // A browser holds about 5 MB, and Android reads no value over 2 MB. The rest is the outbox's.
 export const CACHE_BYTES = { feed: 500_000, favorites: 3_000_000, notices: 300_000 };
 
-// On a full disk these keys give way, a group at a time from the first.
+// On a full disk these keys give way, a group at a time from the first. Of format 1, `favorites`
+// and `profile` go with the rows, and `unsentReads` are changes.
 const GIVE_WAY = [
-  /\/cache\/favorites\//,
   /\/cache\/descriptions\//,
-  /^device\/feed$|\/cache\/(?!notes\/|rows\/|account$|unsentReads$)/,
+  /^device\/feed$|\/cache\/(?!(notes|rows|account|favorites|profile|unsentReads)\b)/,
   /\/cache\/notes\//,
-  /\/cache\/(rows\/|account$)/,
+  /\/cache\/(rows|account|favorites|profile)\b/,
 ];
 
 /** A key gives way only to one of greater worth. What is no cache has the greatest. */

@@ -2,6 +2,7 @@
 import { oneAtATime } from '../../domain/oneAtATime';
 import { isMember } from '../../domain/storage/storedShapes';
 import { DiskService } from '../../services/device/DiskService';
+import { ShareService } from '../../services/device/ShareService';
 import { AuthService } from '../../services/supabase/AuthService';
 import { ServiceError } from '../../services/supabase/connection/errors';
 import { ProfileService } from '../../services/supabase/ProfileService';
@@ -12,7 +13,7 @@ import { openAlarms } from '../notices/alerts/alarms';
 import { openAlertsSetup } from '../notices/alerts/alertsSetup';
 import { leavePush, syncPush } from '../notices/alerts/push';
 import { openNotices } from '../notices/storedNotices';
-import { openMemberData, syncAccount } from '../outbox/accountData';
+import { currentData, openMemberData, syncAccount } from '../outbox/accountData';
 import { showRefusals } from '../outbox/refusals';
 import { currentMemberId, resumingAfterSignIn, useSession } from './session';
 
@@ -52,19 +53,32 @@ export function resumeAccount() {
   showRefusals();
 }
 
+async function handOverTo(member) {
+  const previousId = currentMemberId();
+  await switchTo(member);
+  if (previousId === member?.id) queryClient.invalidateQueries();
+  resumeAccount();
+  if (previousId && previousId !== member?.id) {
+    // Only that member could be shown what is left, so a failure stops nothing.
+    await Promise.allSettled([
+      DiskService.accountCache(previousId).clear(),
+      ShareService.forgetFiles(),
+    ]);
+  }
+}
+
 export const enterAccount = (member) =>
   inOrder(async () => {
-    const previousId = currentMemberId();
     await DiskService.device.cache({ member });
-    await switchTo(member);
-    if (previousId === member.id) queryClient.invalidateQueries();
-    resumeAccount();
-    if (previousId && previousId !== member.id) {
-      // Only that member could be shown what is left, so a failure does not stop this sign-in.
-      await DiskService.accountCache(previousId)
-        .clear()
-        .catch(() => {});
-    }
+    await handOverTo(member);
+  });
+
+/** Takes what another browser tab has done: a sign-in, a sign-out or a change. */
+export const followTabs = () =>
+  inOrder(async () => {
+    const changed = await DiskService.device.readChanges((name) => name === 'member');
+    if (changed.names.length > 0) await handOverTo(changed.get('member', isMember) ?? null);
+    else await currentData()?.followTabs();
   });
 
 async function leaveAccount(folderToWipe) {
@@ -73,6 +87,7 @@ async function leaveAccount(folderToWipe) {
   const outcomes = await Promise.allSettled([
     DiskService.device.write({ member: undefined }),
     folderToWipe.clear(),
+    ShareService.forgetFiles(),
     AuthService.signOut(),
   ]);
   if (outcomes.some(({ status }) => status === 'rejected'))

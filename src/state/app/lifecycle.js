@@ -1,12 +1,13 @@
 import { AppState } from 'react-native';
 import { localMidnight, localToday, shiftDay } from '../../domain/dates';
+import { BrowserTabs } from '../../services/device/disk/BrowserTabs';
 import { NetworkService } from '../../services/device/NetworkService';
 import { onSessionRefused } from '../../services/supabase/connection/api';
-import { restoreAccount, resumeAccount } from '../account/account';
+import { followTabs, restoreAccount, resumeAccount } from '../account/account';
 import { noteRefusedSession } from '../account/session';
 import { resumeSignIn } from '../account/signIn/unfinishedSignIn';
 import { restoreFeedCache, storeFeedCacheNow } from '../feed/feedCache';
-import { sendChanges, sendChangesWithin } from '../outbox/accountData';
+import { endUndo, sendChanges, sendChangesWithin } from '../outbox/accountData';
 import { rereadDevice, watchConnection } from './device';
 import { queryClient } from './queryClient';
 
@@ -51,13 +52,16 @@ export function watchDevice() {
   onSessionRefused(noteRefusedSession);
   followDate();
   const stopWatching = watchConnection(catchUp);
+  const stopFollowing = BrowserTabs.watch({ onNews: followTabs, onLeave: endUndo });
   const appState = AppState.addEventListener('change', handleAppStateChange);
   const firstSyncTimer = setTimeout(resumeAccount, FIRST_SYNC_DELAY_MS);
   resumeSignIn();
+  followTabs();
   return () => {
     clearTimeout(firstSyncTimer);
     clearTimeout(midnightTimer);
     stopWatching();
+    stopFollowing();
     appState.remove();
   };
 }

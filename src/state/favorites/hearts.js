@@ -52,7 +52,7 @@ export function toggleFavorite(item, { undoable: alwaysUndoable } = {}) {
   AppService.tapLightly();
   const favorite = currentData()?.favorite(item.id);
   if (!currentData()) {
-    const reason = 'Save this opportunity and get a reminder before it closes.';
+    const reason = 'Save this opportunity, and find it again on any device.';
     requestSignIn(reason, { saveItem: item });
   } else if (!favorite) saveFavorite(item);
   else if (alwaysUndoable || isCostlyToRemove(favorite, useDevice.getState().today))

@@ -71,9 +71,15 @@ export const sendChangesWithin = (limitMs) =>
 export async function syncAccount() {
   const data = currentData();
   if (!data) return false;
-  const [answered] = await Promise.all([data.refresh(), data.send()]);
+  const [answered] = await Promise.all([data.refresh(), data.send(), data.readNotes()]);
   data.fetchTexts();
   return answered;
+}
+
+/** For a sign-out or a tab that closes: what waited for its Undo to pass can go. */
+export function endUndo() {
+  hideToast();
+  currentData()?.endHolds();
 }
 
 const LEAVING_LIMIT_MS = 2000;
@@ -82,8 +88,7 @@ const LEAVING_LIMIT_MS = 2000;
 export async function sendBeforeLeaving() {
   const data = currentData();
   if (!data?.unsent()) return 0;
-  hideToast(); // Its Undo ends here.
-  data.endHolds();
+  endUndo();
   await sendChangesWithin(LEAVING_LIMIT_MS);
   return data.unsent();
 }

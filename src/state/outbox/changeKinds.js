@@ -1,5 +1,6 @@
 // A change is `{ kind, id, value }`: it sets one field, so two devices do not undo each other.
 import { CATEGORIES } from '../../domain/categories.js';
+import { hasWork } from '../../domain/favorites/favorites.js';
 import { APPLICATION_LIMITS } from '../../domain/favorites/stages.js';
 import { countCharacters } from '../../domain/text.js';
 
@@ -23,17 +24,20 @@ const toggled = (list, entry, on) => [
  * - `patch(target, change)`: the fields that show while the change waits.
  * - `carry(context)`: what else the server needs, given the `previous` entry for this field, the
  *   target's `waiting` entries and the `confirmed` target.
- * - `follow(taken)`: how a newer entry changes once the server has taken its forerunner.
+ * - `rebase(newer, taken)`: how a newer entry changes once the server has taken its forerunner.
  * - `isReady(change)`: false keeps it on the device.
  */
 export const KINDS = {
   saved: {
     read: (favorite) => Boolean(favorite),
     patch: () => ({}),
-    carry: ({ waiting, confirmed }) =>
-      (confirmed?.hasNote || waiting.some(({ kind, noteSeen }) => noteSeen || kind === 'note')) && {
-        noteSeen: true,
-      },
+    // The server keeps a favorite whose work the device has not seen, since no Undo was offered for it.
+    carry({ previous, waiting, confirmed }) {
+      const isWorkWaiting = waiting.some(({ kind, seen }) => seen || kind !== 'saved');
+      if (!isWorkWaiting && !(confirmed && hasWork(confirmed))) return {};
+      const { edit } = waiting.find(({ kind }) => kind === 'note') ?? previous?.seen ?? {};
+      return { seen: { noteTag: confirmed?.noteTag, edit } };
+    },
   },
   stage: {
     read: (favorite) => favorite?.stage ?? 'saved',
@@ -44,7 +48,7 @@ export const KINDS = {
     patch: ({ otherNote }, { value }) => ({ note: value, hasNote: Boolean(value || otherNote) }),
     carry: ({ previous, confirmed }) =>
       previous ? { base: previous.base, edit: previous.edit } : { base: confirmed?.note ?? '' },
-    follow: (taken) => ({ base: taken.value }),
+    rebase: (newer, taken) => newer.edit === taken.edit && { base: taken.value },
     isReady: ({ value }) => countCharacters(value) <= APPLICATION_LIMITS.note,
   },
   otherNote: {

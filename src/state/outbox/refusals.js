@@ -14,17 +14,24 @@ const READING_MS = 8000;
 
 const isRefusalList = listOf(shaped({ reason: isText }));
 const inOrder = oneAtATime();
-const unseen = new Map();
+// By member, while the disk refuses them. Otherwise the disk decides, as other tabs write to it too.
+const unstored = new Map();
 
 const updateUnseen = (memberId, update) =>
   inOrder(async () => {
     const disk = DiskService.account(memberId);
-    const before = unseen.get(memberId) ?? (await disk.read('refusals', isRefusalList)) ?? [];
+    const before = unstored.get(memberId) ?? (await disk.read('refusals', isRefusalList)) ?? [];
     const after = update(before);
-    unseen.set(memberId, after);
-    if (after !== before) await disk.cache({ refusals: after.length > 0 ? after : undefined });
+    if (after === before) return after;
+    const isStored = await disk.cache({ refusals: after.length > 0 ? after : undefined });
+    unstored.set(memberId, isStored ? undefined : after);
     return after;
   });
+
+function without(list, refusals) {
+  const texts = new Set(refusals.map((refusal) => JSON.stringify(refusal)));
+  return list.filter((refusal) => !texts.has(JSON.stringify(refusal)));
+}
 
 /** Gives whether the member is done with them. Typed text goes only once copied or discarded. */
 async function show(refusals) {
@@ -55,11 +62,12 @@ export const showRefusals = sharingRuns(async () => {
   if (refusals.length === 0) return;
   await afterUndo();
   if (memberId === currentMemberId() && (await show(refusals))) {
-    await updateUnseen(memberId, (list) => list.slice(refusals.length));
+    await updateUnseen(memberId, (list) => without(list, refusals));
   }
 });
 
+/** A batch that is sent again after a kill is refused again. */
 export async function keepRefusals(memberId, refusals) {
-  await updateUnseen(memberId, (list) => [...list, ...refusals]);
+  await updateUnseen(memberId, (list) => [...without(list, refusals), ...refusals]);
   showRefusals();
 }

@@ -8,7 +8,7 @@ const LONGEST_RETRY_MS = 15_000;
 const toChange = ({ item, order, was, sent, ...change }) => change;
 
 /** Sends the outbox in batches: store, send, store the result, and only then remove. */
-export function createSender({ outbox, replica, server, onRefused, onStall }) {
+export function createSender({ outbox, replica, server, followTabs, onRefused, onStall }) {
   let batchSize = LARGEST_BATCH;
   let retryMs = FIRST_RETRY_MS;
   let timer;
@@ -27,9 +27,11 @@ export function createSender({ outbox, replica, server, onRefused, onStall }) {
   }
 
   async function sendBatch(batch) {
+    const askedAt = replica.now();
     const reply = await server.send(batch.map(toChange), replica.version());
     // After a lost reply or another device's batch our version is old, and the batch goes again.
     if (!reply.applied) return replica.setVersion(reply.version);
+    if (replica.isPast(reply, askedAt)) return;
     await replica.takeBatchReply(reply, batch);
     await finish(batch, reply.refused);
     batchSize = Math.min(batchSize * 2, LARGEST_BATCH);
@@ -63,6 +65,7 @@ export function createSender({ outbox, replica, server, onRefused, onStall }) {
   const run = sharingRuns(async () => {
     clearTimeout(timer);
     outbox.store(); // Whatever the disk failed to take gets another try, offline too.
+    await followTabs();
     try {
       onStall(!(await drain()));
     } catch (error) {

@@ -11,11 +11,13 @@ const isEntry = (entry) =>
   Number.isInteger(entry.order) &&
   (!entry.item || isShortItem(entry.item));
 
+export const byOrder = (a, b) => a.order - b.order;
+
 export const readEntries = (stored) =>
   stored.names
     .filter((name) => name.startsWith('queue/'))
     .flatMap((name) => stored.get(name, isEntry) ?? [])
-    .sort((a, b) => a.order - b.order);
+    .sort(byOrder);
 
 /** `onFailure` is called when the disk starts to refuse entries, and not again until it has taken some. */
 export function createEntryWriter(folder, onFailure) {
@@ -25,6 +27,7 @@ export function createEntryWriter(folder, onFailure) {
   return {
     /** Undefined removes the entry. */
     plan: (key, entry) => planned.set(key, entry),
+    isPlanned: (key) => planned.has(key),
 
     /** Resolves once the disk has all that was planned, or has failed. What failed stays planned. */
     store: sharingRuns(async () => {

@@ -1,28 +1,20 @@
 import { hasDescription } from '../../domain/storage/storedShapes.js';
-import { createShelf } from './shelf.js';
+import { createLateShelf } from './shelf.js';
 
-const PATH = 'cache/descriptions';
-
-/** The favorites' descriptions and links. They are most of the bytes, so the start does not read them. */
+/** The favorites' descriptions and links. */
 export function createDescriptions({ folder, onRead }) {
-  const shelf = createShelf(PATH, hasDescription);
-  let reading;
-
-  const read = () =>
-    (reading ??= folder
-      .readMany((name) => name.startsWith(`${PATH}/`))
-      .then((stored) => {
-        shelf.fill(stored);
-        if (stored.names.length > 0) onRead();
-      }));
+  const shelf = createLateShelf('cache/descriptions', hasDescription, { folder, onRead });
+  const { read, store, follow, keepOnly } = shelf;
 
   /** One that belongs to another version of the item counts as missing. */
   const has = ({ id, updatedAt }) => shelf.get(id)?.updatedAt === updatedAt;
 
   return {
     read,
+    store,
+    follow,
+    keepOnly,
     has,
-    keepOnly: shelf.keepOnly,
 
     add({ id, updatedAt, description, links }) {
       if (!has({ id, updatedAt })) shelf.set(id, { updatedAt, description, links });
@@ -30,8 +22,5 @@ export function createDescriptions({ folder, onRead }) {
 
     /** A short item with its description and links, or without the two if they are missing. */
     complete: ({ textBytes, ...item }) => (has(item) ? { ...item, ...shelf.get(item.id) } : item),
-
-    /** Gives whether the disk took them. */
-    store: () => read().then(() => folder.cache(shelf.takeWrites())),
   };
 }

@@ -4,7 +4,7 @@ import { isFavoriteRow, isNotes, isProfile } from '../../domain/storage/accountS
 import { BUCKETS, NO_STAMP } from '../../domain/storage/buckets.js';
 import { jsonBytes } from '../../domain/storage/cacheBudget.js';
 import { KINDS, PROFILE } from '../outbox/changeKinds.js';
-import { createShelf } from './shelf.js';
+import { createLateShelf, createShelf } from './shelf.js';
 
 const NO_NOTES = { note: '', otherNote: '' };
 
@@ -13,15 +13,14 @@ const isAccount = ({ version, profile }) =>
 
 export function createReplica({ stored, folder, descriptions, onChange }) {
   const rows = createShelf('cache/rows', isFavoriteRow);
-  const notes = createShelf('cache/notes', isNotes);
+  const notes = createLateShelf('cache/notes', isNotes, { folder, onRead: onChange });
   rows.fill(stored);
-  notes.fill(stored);
   // `total` is how many rows there should be, so that lost ones are not taken for an empty list.
   let { version = 0, profile, total } = stored.get('cache/account', isAccount) ?? {};
 
-  // A reply may have been read before a batch arrived, so it leaves that batch's targets alone.
+  // A reply may have been read before a batch or another tab wrote, so it leaves their targets alone.
   const writtenAt = new Map();
-  let batches = 0;
+  let writes = 0;
   const isOutdated = (target, askedAt) => writtenAt.get(target) > askedAt;
 
   const hasNotes = (row) =>
@@ -50,12 +49,23 @@ export function createReplica({ stored, folder, descriptions, onChange }) {
   const store = () =>
     Promise.all([
       folder.cache({ ...rows.takeWrites(), 'cache/account': { version, profile, total } }),
-      folder.cache(notes.takeWrites()),
+      notes.store(),
     ]);
+
+  function favorite(id) {
+    const row = rows.get(id);
+    if (!row) return undefined;
+    const hasNote = row.noteTag !== undefined;
+    const { note, otherNote } = hasNote ? (hasNotes(row) ? notes.get(id) : {}) : NO_NOTES;
+    const { stage, steps } = row;
+    return { item: descriptions.complete(row.item), stage, steps, note, otherNote, hasNote };
+  }
 
   return {
     store,
     hasNotes,
+    favorite,
+    readNotes: notes.read,
     row: rows.get,
     rows: rows.values,
     size: rows.size,
@@ -66,21 +76,18 @@ export function createReplica({ stored, folder, descriptions, onChange }) {
     isComplete: () => rows.size() >= total,
 
     /** The moment to give as `askedAt` with the reply to a request that is made now. */
-    now: () => batches,
+    now: () => writes,
 
     sums: () =>
       BUCKETS.map((bucket) =>
         [...rows.open(bucket).values()].reduce((sum, { stamp }) => sum + stamp, 0),
       ),
 
-    favorite(id) {
-      const row = rows.get(id);
-      if (!row) return undefined;
-      const hasNote = row.noteTag !== undefined;
-      const { note, otherNote } = hasNote ? (hasNotes(row) ? notes.get(id) : {}) : NO_NOTES;
-      const { stage, steps } = row;
-      return { item: descriptions.complete(row.item), stage, steps, note, otherNote, hasNote };
-    },
+    /** What a change to the target starts from. */
+    confirmed: (target) =>
+      target === PROFILE
+        ? profile
+        : rows.get(target) && { ...favorite(target), noteTag: rows.get(target).noteTag },
 
     takeAccount(reply, askedAt) {
       if (isOutdated(PROFILE, askedAt)) return;
@@ -108,31 +115,51 @@ export function createReplica({ stored, folder, descriptions, onChange }) {
       onChange(gone);
     },
 
+    /** Whether another tab has stored the result of a later batch than this reply's. */
+    isPast: (reply, askedAt) => isOutdated(PROFILE, askedAt) && version > reply.version,
+
     /** The reply holds no items: each is the row's, or the one that its entry carries. */
     takeBatchReply(reply, batch) {
-      batches += 1;
-      const saved = new Map(reply.favorites.map((favorite) => [favorite.id, favorite]));
+      writes += 1;
+      const saved = new Map(reply.favorites.map((taken) => [taken.id, taken]));
       const entries = batch.filter(({ kind }) => !KINDS[kind].target);
       for (const { id, item: tapped } of entries) {
-        const favorite = saved.get(id);
+        const taken = saved.get(id);
         const item = rows.get(id)?.item ?? tapped;
-        if (favorite && !item) continue;
-        writtenAt.set(id, batches);
-        if (!favorite) setRow(id, undefined);
-        else if (item.updatedAt === favorite.updatedAt) setFavorite({ ...favorite, item });
-        else setFavorite({ ...favorite, item, stamp: NO_STAMP });
+        if (taken && !item) continue;
+        writtenAt.set(id, writes);
+        if (!taken) setRow(id, undefined);
+        else if (item.updatedAt === taken.updatedAt) setFavorite({ ...taken, item });
+        else setFavorite({ ...taken, item, stamp: NO_STAMP });
       }
-      writtenAt.set(PROFILE, batches);
+      writtenAt.set(PROFILE, writes);
       version = reply.version;
       setProfile(reply.profile);
       return store();
     },
 
-    /** Takes a whole item that another screen has fetched. */
-    takeItem(item) {
-      setRow(item.id, { ...rows.get(item.id), item: shortItem(item), stamp: NO_STAMP });
-      descriptions.add(item);
-      onChange([item.id]);
+    /** Takes `[{ id, item }]` from whoever fetched them; null means gone. Gives whether any is news. */
+    takeItems(changes) {
+      const news = changes.filter(
+        ({ id, item }) => rows.get(id) && (!item || item.updatedAt > rows.get(id).item.updatedAt),
+      );
+      for (const { id, item } of news.filter((change) => change.item)) {
+        setRow(id, { ...rows.get(id), item: shortItem(item), stamp: NO_STAMP });
+        descriptions.add(item);
+        onChange([id]);
+      }
+      return news.length > 0;
+    },
+
+    /** Takes what another tab has stored, and gives the targets that changed. */
+    follow(changed) {
+      const targets = rows.follow(changed);
+      const account = changed.get('cache/account', isAccount);
+      if (account?.version > version) targets.push(PROFILE);
+      if (account) ({ version, profile, total } = account);
+      writes += 1;
+      targets.forEach((target) => writtenAt.set(target, writes));
+      return [...targets, ...notes.follow(changed), ...(account ? [PROFILE] : [])];
     },
   };
 }

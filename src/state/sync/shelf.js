@@ -1,3 +1,4 @@
+import { once } from '../../domain/oneAtATime.js';
 import { shaped } from '../../domain/shapes.js';
 import { bucketOf, BUCKETS } from '../../domain/storage/buckets.js';
 
@@ -10,14 +11,17 @@ export function createShelf(path, isValid) {
   let stored;
   let unparsed = new Set();
 
+  const nameOf = (bucket) => `${path}/${bucket}`;
+  const entriesIn = (read, bucket) =>
+    Object.entries(read.get(nameOf(bucket), shaped({})) ?? {}).filter(([, value]) =>
+      isValid(value),
+    );
+
   function open(bucket) {
-    const values = buckets[bucket];
     if (unparsed.delete(bucket)) {
-      for (const [id, value] of Object.entries(stored.get(`${path}/${bucket}`, shaped({})) ?? {})) {
-        if (!values.has(id) && isValid(value)) values.set(id, value);
-      }
+      buckets[bucket] = new Map([...entriesIn(stored, bucket), ...buckets[bucket]]);
     }
-    return values;
+    return buckets[bucket];
   }
 
   /** Undefined removes the value. */
@@ -43,6 +47,16 @@ export function createShelf(path, isValid) {
       unparsed = new Set(BUCKETS);
     },
 
+    /** Takes what `readChanges` gave, and gives the ids whose value is different now. */
+    follow: (read) =>
+      BUCKETS.filter((bucket) => read.names.includes(nameOf(bucket))).flatMap((bucket) => {
+        const [before, after] = [open(bucket), new Map(entriesIn(read, bucket))];
+        buckets[bucket] = after;
+        return [...new Set([...before.keys(), ...after.keys()])].filter(
+          (id) => JSON.stringify(before.get(id)) !== JSON.stringify(after.get(id)),
+        );
+      }),
+
     /** Keeps only these on the disk. */
     keepOnly(ids) {
       const kept = new Set(ids);
@@ -58,10 +72,31 @@ export function createShelf(path, isValid) {
     takeWrites() {
       const writes = [...changed].map((bucket) => {
         const values = open(bucket);
-        return [`${path}/${bucket}`, values.size > 0 ? Object.fromEntries(values) : undefined];
+        return [nameOf(bucket), values.size > 0 ? Object.fromEntries(values) : undefined];
       });
       changed.clear();
       return Object.fromEntries(writes);
     },
+  };
+}
+
+/** A shelf that the start does not read. Until `read()`, it has only what was set. */
+export function createLateShelf(path, isValid, { folder, onRead }) {
+  const shelf = createShelf(path, isValid);
+  let isRead = false;
+
+  const read = once(async () => {
+    const stored = await folder.readMany((name) => name.startsWith(`${path}/`));
+    shelf.fill(stored);
+    isRead = true;
+    if (stored.names.length > 0) onRead();
+  });
+
+  return {
+    ...shelf,
+    read,
+    follow: (changed) => (isRead ? shelf.follow(changed) : []),
+    /** Gives whether the disk took it all. */
+    store: () => read().then(() => folder.cache(shelf.takeWrites())),
   };
 }

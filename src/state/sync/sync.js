@@ -45,7 +45,8 @@ export function createSync({ replica, descriptions, server, waitingItems, today,
     return planFavoriteTexts(rows.sort((a, b) => compareFavoriteItems(a.item, b.item, day)));
   }
 
-  function storeRows() {
+  async function storeRows() {
+    await replica.readNotes();
     replica.keepNotes(planTexts().notes);
     return replica.store();
   }
@@ -84,26 +85,36 @@ export function createSync({ replica, descriptions, server, waitingItems, today,
     return plan;
   }
 
-  return {
-    async fetchDifference() {
-      for (let tries = 0; tries < MOST_COMPARISONS; tries += 1) if (await compare()) return true;
-      return false;
-    },
+  const readTexts = () => Promise.all([replica.readNotes(), descriptions.read()]);
 
-    /** Fetches the missing notes and descriptions that the budget has room for. */
-    fetchTexts: sharingRuns(async () => {
-      await server.whenIdle();
-      await descriptions.read();
-      const plan = await storeWithinBudget();
-      await fetchInPages(lacking(replica.hasNotes, plan.notes), ROW_PAGES, replica.store);
-      // A full disk ends this, or every start would download them all again.
-      const ids = lacking(hasDescription, plan.descriptions);
-      await fetchInPages(ids, DESCRIPTION_PAGES, descriptions.store);
-    }),
+  async function fetchDifference() {
+    for (let tries = 0; tries < MOST_COMPARISONS; tries += 1) if (await compare()) return true;
+    return false;
+  }
+
+  async function fetchTexts() {
+    await server.whenIdle();
+    await readTexts();
+    const plan = await storeWithinBudget();
+    await fetchInPages(lacking(replica.hasNotes, plan.notes), ROW_PAGES, replica.store);
+    // A full disk ends this, or every start would download them all again.
+    const ids = lacking(hasDescription, plan.descriptions);
+    await fetchInPages(ids, DESCRIPTION_PAGES, descriptions.store);
+  }
+
+  return {
+    /** Gives whether the replica is up to date. */
+    fetchDifference: () => fetchDifference().catch(() => false),
+
+    /**
+     * Fetches the missing notes and descriptions that the budget has room for. What fails is
+     * fetched after the next refresh, or when its favorite is opened.
+     */
+    fetchTexts: sharingRuns(() => fetchTexts().catch(() => {})),
 
     /** Fetches all that these favorites lack. What the budget has no room for stays in memory. */
     async fetchWhole(ids) {
-      await descriptions.read();
+      await readTexts();
       await fetchInPages(lacking(isWhole, ids), DESCRIPTION_PAGES, storeWithinBudget);
     },
   };

@@ -4,8 +4,12 @@ const mapValues = (object, change) =>
 /**
  * Wraps all that an account's data can reach. After `close`, work that is still under way sends,
  * stores and reports nothing, so none of it outlasts a sign-out or meets the next member.
+ * `afterCall` is awaited between each call to the server and the use of its outcome.
  */
-export function untilClosed({ folder, server: { isReachable, ...calls }, listeners }) {
+export function untilClosed(
+  { folder, server: { isReachable, ...calls }, listeners },
+  { afterCall },
+) {
   let isOpen = true;
   let mayWrite = true;
 
@@ -17,7 +21,7 @@ export function untilClosed({ folder, server: { isReachable, ...calls }, listene
     (call) =>
     async (...args) => {
       requireOpen();
-      const reply = await call(...args);
+      const reply = await call(...args).finally(afterCall);
       requireOpen();
       return reply;
     };
@@ -26,7 +30,9 @@ export function untilClosed({ folder, server: { isReachable, ...calls }, listene
     server: { ...mapValues(calls, whileOpen), isReachable: () => isOpen && isReachable() },
     listeners: mapValues(listeners, (listener) => (news) => isOpen && listener(news)),
     folder: {
+      isShared: folder.isShared,
       readMany: folder.readMany,
+      readChanges: (isWanted) => folder.readChanges((name) => isOpen && isWanted(name)),
       write: async (values) => mayWrite && folder.write(values),
       cache: async (values) => isOpen && folder.cache(values),
     },

@@ -2,7 +2,7 @@
 // ones go, and every step can be repeated, so a kill or a full disk at any point loses no change.
 import { shortItem } from '../../domain/favorites/favorites.js';
 import { isFlag, isText, listOf, shaped } from '../../domain/shapes.js';
-import { bucketOf, NO_STAMP } from '../../domain/storage/buckets.js';
+import { bucketOf, BUCKETS, NO_STAMP } from '../../domain/storage/buckets.js';
 import { isItem } from '../../domain/storage/storedShapes.js';
 import { keyOf } from '../outbox/changeKinds.js';
 
@@ -14,78 +14,86 @@ const isHeart = shaped({ saved: isFlag, item: isItem });
 const isReadList = listOf(shaped({ opportunityId: isText, kind: isText }));
 const isProfile = shaped({ displayName: isText, categories: listOf(isText) });
 
-const valuesUnder = (stored, path, isValid) =>
-  stored.names.flatMap((name) => (name.startsWith(path) && stored.get(name, isValid)) || []);
+const byId = (items, toValue) => Object.fromEntries(items.map((item) => [item.id, toValue(item)]));
 
-function inBuckets(path, items, toValue) {
-  const buckets = {};
-  for (const item of items) {
-    (buckets[`${path}/${bucketOf(item.id)}`] ??= {})[item.id] = toValue(item);
-  }
-  return buckets;
+const toRow = (item) => ({ item: shortItem(item), stage: 'saved', steps: [], stamp: NO_STAMP });
+const toDescription = ({ updatedAt, description, links }) => ({ updatedAt, description, links });
+
+/** Any of them may have gone out. */
+const toEntries = (changes) =>
+  Object.fromEntries(changes.map((change) => [keyOf(change), { ...change, order: 0, sent: true }]));
+
+// A step writes its `values`, then rewrites its `hearts` and removes its `oldNames`.
+
+function readsStep(stored) {
+  const reads = stored.get('cache/unsentReads', isReadList) ?? [];
+  const toChange = (value) => ({ kind: 'read', id: `${value.opportunityId}/${value.kind}`, value });
+  return { values: toEntries(reads.map(toChange)), oldNames: ['cache/unsentReads'] };
 }
 
-/** A heart keeps its key and gets smaller, so this needs no room. Any of them may have gone out. */
-function toEntries(hearts, reads) {
-  const changes = [
-    ...hearts.map(({ item, saved }) => ({
-      kind: 'saved',
-      id: item.id,
-      value: saved,
-      item: shortItem(item),
-    })),
-    ...reads.map((read) => ({
-      kind: 'read',
-      id: `${read.opportunityId}/${read.kind}`,
-      value: read,
-    })),
-  ];
-  return Object.fromEntries(
-    changes.map((change) => [keyOf(change), { ...change, order: 0, sent: true }]),
-  );
-}
-
-function toRows(stored, favorites) {
-  if (stored.names.includes('cache/account')) return {};
+function profileStep(stored) {
   const profile = stored.get('cache/profile', isProfile);
-  return {
-    ...inBuckets('cache/rows', favorites, (item) => ({
-      item: shortItem(item),
-      stage: 'saved',
-      steps: [],
-      stamp: NO_STAMP,
-    })),
-    'cache/account': {
-      version: stored.get('cache/favoritesVersion', Number.isInteger) ?? 0,
-      profile: profile && { ...profile, ...NEW_SETTINGS },
-    },
+  const account = {
+    version: stored.get('cache/favoritesVersion', Number.isInteger) ?? 0,
+    profile: profile && { ...profile, ...NEW_SETTINGS },
   };
+  return {
+    values: stored.names.includes('cache/account') ? {} : { 'cache/account': account },
+    oldNames: ['cache/profile', 'cache/favoritesVersion'],
+  };
+}
+
+/** Favorites move a bucket at a time, since a full device has no room for a second copy of all. */
+function bucketSteps(stored, allHearts) {
+  const allNames = stored.names.filter((name) => name.startsWith('cache/favorites/'));
+  return BUCKETS.flatMap((bucket) => {
+    const oldNames = allNames.filter((name) => bucketOf(name.split('/').at(-1)) === bucket);
+    const taps = allHearts.filter(({ item }) => bucketOf(item.id) === bucket);
+    if (oldNames.length + taps.length === 0) return [];
+
+    // A heart keeps its key and gets smaller, so it needs no room.
+    const hearts = toEntries(
+      taps.map(({ item, saved }) => ({
+        kind: 'saved',
+        id: item.id,
+        value: saved,
+        item: shortItem(item),
+      })),
+    );
+    const rowsName = `cache/rows/${bucket}`;
+    if (stored.names.includes(rowsName)) return { values: {}, hearts, oldNames };
+
+    const favorites = oldNames.flatMap((name) => stored.get(name, isItem) ?? []);
+    const items = [...taps.map(({ item }) => item), ...favorites];
+    const descriptions = { [`cache/descriptions/${bucket}`]: byId(items, toDescription) };
+    return { values: { [rowsName]: byId(favorites, toRow) }, descriptions, hearts, oldNames };
+  });
+}
+
+async function takeStep(folder, { values, descriptions = {}, hearts, oldNames }) {
+  const hadRoom = await folder.cache({ ...descriptions, ...values });
+  const doneWith = hadRoom || (await folder.cache(values)) ? oldNames : [];
+  await folder.cache({
+    ...hearts,
+    ...Object.fromEntries(doneWith.map((name) => [name, undefined])),
+  });
+  if (!hadRoom) await folder.cache(descriptions);
 }
 
 /** Takes and gives what `folder.readMany` gives. The result is whole even if the disk fails. */
 export async function upgradeAccount(folder, stored) {
-  const oldNames = stored.names.filter((name) => FORMAT_1_NAMES.test(name));
-  const hearts = valuesUnder(stored, 'queue/', isHeart);
-  if (oldNames.length === 0 && hearts.length === 0) return stored;
+  const hearts = stored.names
+    .filter((name) => name.startsWith('queue/'))
+    .flatMap((name) => stored.get(name, isHeart) ?? []);
+  if (hearts.length === 0 && !stored.names.some((name) => FORMAT_1_NAMES.test(name))) return stored;
 
-  const favorites = valuesUnder(stored, 'cache/favorites/', isItem);
-  const entries = toEntries(hearts, stored.get('cache/unsentReads', isReadList) ?? []);
-  const rows = toRows(stored, favorites);
-  const descriptions = inBuckets(
-    'cache/descriptions',
-    [...hearts.map(({ item }) => item), ...favorites],
-    ({ updatedAt, description, links }) => ({ updatedAt, description, links }),
-  );
-
-  // The hearts are the only copy of their descriptions, so those are written first, and once.
-  if (Object.keys(rows).length > 0) await folder.cache(descriptions);
-  const isCached = await folder.cache(rows);
-  const isQueued = await folder.cache(entries);
-  if (isQueued && (isCached || (await folder.cache(rows)))) {
-    await folder.cache(Object.fromEntries(oldNames.map((name) => [name, undefined])));
+  // The buckets go first, so that descriptions and not favorites give way to the other two.
+  const steps = [...bucketSteps(stored, hearts), profileStep(stored), readsStep(stored)];
+  const converted = {};
+  for (const step of steps) {
+    await takeStep(folder, step);
+    Object.assign(converted, step.values, step.hearts);
   }
-
-  const converted = { ...entries, ...rows };
   return {
     names: [...new Set([...stored.names, ...Object.keys(converted)])],
     get: (name, isValid) => converted[name] ?? stored.get(name, isValid),

@@ -8,8 +8,8 @@ export class ModelledPhone extends Phone {
   lines = { stored: [], unstored: [] };
   hasLostWrites = false;
 
-  static async with(member, fields) {
-    const phone = new ModelledPhone();
+  static async with(member, fields, settings) {
+    const phone = Object.assign(new ModelledPhone(), settings);
     // `shown` is what may show now, and `stored` what may show after a kill.
     phone.models = fields.map((field) => {
       const first = [field.values[0]];
@@ -18,6 +18,10 @@ export class ModelledPhone extends Phone {
     await phone.start(member);
     await phone.sync();
     return phone;
+  }
+
+  async openTab() {
+    return Object.assign(await super.openTab(), { models: this.models, lines: this.lines });
   }
 
   changeField(pick = this.lastPick, options) {

@@ -2,7 +2,7 @@
 // network whose every step the test can decide. Needs Jest's fake timers.
 import { setImmediate } from 'node:timers/promises';
 import { MemoryStorage } from '../../../scripts/lib/memoryStorage.js';
-import { createDisk } from '../../../src/services/device/createDisk.js';
+import { createDisk } from '../../../src/services/device/disk/createDisk.js';
 import { dataApiError } from '../../../src/services/supabase/connection/failedReplies.js';
 import { createAccountDataService } from '../../../src/services/supabase/AccountDataService.js';
 import { openAccountData } from '../../../src/state/sync/openAccountData.js';
@@ -19,6 +19,7 @@ export function pass(ms = 0) {
 export class Phone {
   online = true;
   storage = new MemoryStorage();
+  isBrowser = false;
   /** On a slow disk, each write waits in `diskSteps` until the test lets it happen. */
   slowDisk = false;
   brokenDisk = false;
@@ -35,12 +36,20 @@ export class Phone {
   diskWarnings = 0;
   listChanges = 0;
 
-  static async of(member) {
-    const phone = new Phone();
+  static async of(member, settings) {
+    const phone = Object.assign(new Phone(), settings);
     await phone.start(member);
     await phone.sync();
     phone.log = [];
     return phone;
+  }
+
+  /** Starts the app again over the same storage, as a browser does. No event tells it of our writes. */
+  async openTab() {
+    const { storage, online } = this;
+    const tab = Object.assign(new this.constructor(), { storage, online, isBrowser: true });
+    await tab.start(this.member);
+    return tab;
   }
 
   calls = (name) => this.log.filter((request) => request.name === name).map(({ args }) => args);
@@ -118,7 +127,8 @@ export class Phone {
         onRefused: (refusals) => this.refusals.push(...refusals),
       },
     });
-    await this.wake();
+    this.readsBeforePaint = this.diskReads;
+    await Promise.all([this.data.readNotes(), this.wake()]);
   }
 
   /** Kills the app, with whatever it had under way, and starts it. */
@@ -126,7 +136,8 @@ export class Phone {
     this.run = {};
     this.abandoned.push(...this.requests.splice(0));
     this.diskSteps = [];
-    this.disk = createDisk(this.#storageFor(this.run), '');
+    this.diskReads = 0;
+    this.disk = createDisk(this.#storageFor(this.run), '', { isShared: this.isBrowser });
     return this.#open(member);
   }
 

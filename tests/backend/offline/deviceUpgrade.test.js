@@ -1,4 +1,4 @@
-import { createMember, insertItems } from '../../support/backend.js';
+import { buildItem, createMember, insertItems } from '../../support/backend.js';
 import { addFavorites, addNotices } from '../../support/records.js';
 import { idsOf, times } from '../helpers.js';
 import { savedIds, serverState } from './fields.js';
@@ -25,7 +25,7 @@ beforeEach(async () => {
   await addNotices(member, [kept]);
 });
 
-function oldPhone() {
+function oldPhone(more) {
   const phone = new Phone();
   const values = {
     [`queue/${added.id}`]: { item: added, saved: true },
@@ -35,6 +35,7 @@ function oldPhone() {
     'cache/favoritesVersion': 0,
     'cache/profile': PROFILE,
     'cache/unsentReads': [{ opportunityId: kept.id, kind: 'new_item' }],
+    ...more,
   };
   for (const [name, value] of Object.entries(values)) {
     phone.storage.values.set(`account/${member.id}/${name}`, JSON.stringify(value));
@@ -71,32 +72,79 @@ test('a device of release 1.0.0 opens whole, sends what waits, and keeps no old 
   expect(new Set(folders)).toEqual(new Set(['cache/account', 'cache/rows', 'cache/descriptions']));
 });
 
+/** Kills the first start after so many writes, and starts again. Gives whether none was left. */
+async function killAfter(writes, phone) {
+  phone.slowDisk = true;
+  phone.start(member);
+  await pass();
+  for (let step = 0; step < writes; step += 1) await pass(phone.diskSteps.shift()?.());
+  const isDone = phone.diskSteps.length === 0;
+  phone.slowDisk = false;
+  await phone.start();
+  return isDone;
+}
+
 test('it opens whole after a kill between any two writes', async () => {
   for (let writes = 0, isDone = false; !isDone; writes += 1) {
-    const phone = Object.assign(oldPhone(), { slowDisk: true });
-    phone.start(member);
-    await pass();
-    for (let step = 0; step < writes; step += 1) await pass(phone.diskSteps.shift()());
-    isDone = phone.diskSteps.length === 0;
-    phone.slowDisk = false;
-    await phone.start();
+    const phone = oldPhone();
+    isDone = await killAfter(writes, phone);
     await expectWhole(phone);
   }
 });
 
-test('on a full disk, a kill between any two writes loses no change', async () => {
+test('on a full disk, a kill between any two writes loses no change and no favorite', async () => {
   for (let writes = 0, isDone = false; !isDone; writes += 1) {
-    const phone = Object.assign(oldPhone(), { slowDisk: true });
+    const phone = oldPhone();
     phone.storage.capacity = phone.storage.size();
-    phone.start(member);
-    await pass();
-    for (let step = 0; step < writes; step += 1) await pass(phone.diskSteps.shift()());
-    isDone = phone.diskSteps.length === 0;
-    phone.slowDisk = false;
-    await phone.start();
+    isDone = await killAfter(writes, phone);
     expect(phone.data.unsent()).toBe(3);
+    expect([kept, removed, added].map(phone.heart)).toEqual([true, false, true]);
     if (isDone) expectOpen(phone);
   }
+});
+
+describe('with all that release 1.0.0 could store in a browser', () => {
+  const long = () => buildItem({ description: 'Long. '.repeat(830), updatedAt: '2027-01-01' });
+  const [favorites, hearts] = [times(470, long), times(310, long)];
+
+  function fullPhone(freeBytes) {
+    const phone = oldPhone({
+      ...Object.fromEntries(favorites.map((item) => [`cache/favorites/${item.id}`, item])),
+      ...Object.fromEntries(hearts.map((item) => [`queue/${item.id}`, { item, saved: true }])),
+      'cache/notices': 'x'.repeat(300_000),
+    });
+    phone.storage.values.set('device/feed', 'x'.repeat(500_000));
+    phone.storage.capacity = phone.storage.size() + freeBytes;
+    return phone;
+  }
+
+  const counts = ({ data }) => ({
+    unsent: data.unsent(),
+    listed: data.favorites().length,
+    described: data.favorites().filter(({ item }) => item.description).length,
+  });
+
+  test('it keeps everything, in a tenth of the room that a second copy would take', async () => {
+    const phone = fullPhone(400_000);
+    await phone.start(member);
+    await phone.start();
+    await phone.sync();
+    expect(counts(phone)).toEqual({ unsent: 313, listed: 782, described: 782 });
+    expect(phone.storedKeys('cache/favorites')).toEqual([]);
+    expect(phone.storedKeys('cache/notices')).toHaveLength(1);
+    expect(phone.storage.values.has('device/feed')).toBe(true);
+  });
+
+  test.each([5, 20, 150, 1000])(
+    'with no room at all, a kill after %i writes loses no change and no favorite',
+    async (writes) => {
+      const phone = fullPhone(0);
+      await killAfter(writes, phone);
+      await phone.start();
+      expect(counts(phone)).toMatchObject({ unsent: 313, listed: 782 });
+      expect(phone.storedKeys('cache/favorites')).toEqual([]);
+    },
+  );
 });
 
 test('it opens and sends on a disk that takes no write', async () => {

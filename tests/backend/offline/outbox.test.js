@@ -165,3 +165,15 @@ test('a note over the limit stays on the device until it fits, and holds nothing
   await phone.answerAll();
   expect((await serverState(member)).favorites[camp.id].note).toBe('🎓'.repeat(2000));
 });
+
+test('an entry too large for Android to read spares the others', async () => {
+  await phone.tap(camp);
+  await phone.edit(camp, 'note', 'A whole book');
+  const { getItem, multiGet } = phone.storage;
+  const failingOnNotes = (read) => (keys) =>
+    String(keys).includes('queue/note') ? Promise.reject(new Error('Row too big')) : read(keys);
+  phone.storage.getItem = failingOnNotes(getItem);
+  phone.storage.multiGet = failingOnNotes(multiGet);
+  await phone.start();
+  expect([phone.heart(camp), phone.data.isComplete()]).toEqual([true, true]);
+});

@@ -171,9 +171,9 @@ describe('with 700 favorites', () => {
 
   test('a start makes two reads, and one small request if nothing changed', async () => {
     await phone.sync();
-    Object.assign(phone, { log: [], diskReads: 0 });
+    phone.log = [];
     await phone.start();
-    expect([phone.diskReads, phone.heart(items[0])]).toEqual([2, true]);
+    expect([phone.readsBeforePaint, phone.heart(items[0])]).toEqual([2, true]);
     await phone.sync();
     expect(phone.log).toHaveLength(1);
     const { data } = await phone.log[0].arrive();

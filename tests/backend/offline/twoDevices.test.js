@@ -162,15 +162,33 @@ describe('a favorite that one device removed', () => {
     ]);
   });
 
-  test('stays if it has a note that this device never saw', async () => {
-    await phone.edit(camp, 'note', 'Ask Dana');
+  test.each([
+    ['a note', '', ['note', 'Ask Dana'], { note: 'Ask Dana' }],
+    ['more of its note', 'Essay', ['note', 'Essay\nAsk Dana'], { note: 'Essay\nAsk Dana' }],
+    ['a stage', '', ['stage', 'applied'], { stage: 'applied' }],
+    ['a checklist', '', ['step', 'CV', { step: 'cv' }], { steps: [{ text: 'CV' }] }],
+  ])('stays if it has %s that this device never saw', async (_, known, change, work) => {
+    await phone.edit(camp, 'note', known);
+    await meet();
+    await phone.edit(camp, ...change);
     await tablet.tap(camp);
-    expect((await meet()).note).toBe('Ask Dana');
-    expect(tablet.refusals).toMatchObject([{ reason: 'unseenNote' }]);
+    expect(await meet()).toMatchObject(work);
+    expect(tablet.refusals).toMatchObject([{ reason: 'unseenWork' }]);
 
     await tablet.tap(camp);
     await meet();
     expect(await favoriteOn(member, camp)).toBeUndefined();
+  });
+
+  test.each([
+    ['note', 'Ask Dana'],
+    ['stage', 'applied'],
+  ])('goes with its own %s, whose reply was lost', async (kind, value) => {
+    phone.online = true;
+    await phone.edit(camp, kind, value);
+    await phone.requests[0].loseReply();
+    await phone.tap(camp);
+    expect([await meet(), phone.refusals]).toEqual([undefined, []]);
   });
 });
 

@@ -1,5 +1,6 @@
-import { oneAtATime } from '../../domain/oneAtATime.js';
-import { worthOf } from '../../domain/storage/cacheBudget.js';
+import { oneAtATime } from '../../../domain/oneAtATime.js';
+import { worthOf } from '../../../domain/storage/cacheBudget.js';
+import { noticingChanges } from './noticingChanges.js';
 
 function parse(text, isValid) {
   try {
@@ -10,14 +11,21 @@ function parse(text, isValid) {
   }
 }
 
-/** Folders of JSON values, over the keys of `storage` that start with `root`. */
-export function createDisk(storage, root) {
+/** Folders of JSON values, under keys that start with `root`. `isShared` with other browser tabs. */
+export function createDisk(asyncStorage, root, { isShared = false } = {}) {
+  const storage = isShared ? noticingChanges(asyncStorage) : asyncStorage;
   // A write may be tried twice, and must not then overtake a later one.
   const inOrder = oneAtATime();
   const worth = (key) => worthOf(key.slice(root.length));
   const keysUnder = async (prefix) =>
     (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
   const remove = (keys) => keys.length > 0 && storage.multiRemove(keys);
+  const getText = (key) => storage.getItem(key).catch(() => null);
+  // On Android, one value that cannot be read fails the whole call.
+  const getPairs = (keys) =>
+    storage
+      .multiGet(keys)
+      .catch(() => Promise.all(keys.map(async (key) => [key, await getText(key)])));
 
   async function setMakingRoom(pairs) {
     try {
@@ -34,6 +42,16 @@ export function createDisk(storage, root) {
 
   function folder(path) {
     const prefix = `${path}/`;
+    const keyTest = (isWanted) => (key) =>
+      key.startsWith(prefix) && isWanted(key.slice(prefix.length));
+
+    function toValues(pairs) {
+      const texts = new Map(pairs.map(([key, text]) => [key.slice(prefix.length), text]));
+      return {
+        names: [...texts.keys()],
+        get: (name, isValid) => (texts.get(name) ? parse(texts.get(name), isValid) : undefined),
+      };
+    }
 
     /** Writes the named values; undefined removes one. Caches give way if there is no room. */
     function write(values) {
@@ -47,6 +65,7 @@ export function createDisk(storage, root) {
     }
 
     return {
+      isShared,
       folder: (name) => folder(prefix + name),
       write,
 
@@ -58,24 +77,21 @@ export function createDisk(storage, root) {
         ),
 
       /** Reads never fail: what is damaged is absent. */
-      read: (name, isValid) =>
-        storage.getItem(prefix + name).then(
-          (text) => parse(text, isValid),
-          () => undefined,
-        ),
+      read: async (name, isValid) => parse(await getText(prefix + name), isValid),
 
       /** Reads many values in one go. Each is parsed only when `get(name, isValid)` asks for it. */
       async readMany(isWanted = () => true) {
-        const pairs = await keysUnder(prefix)
-          .then((keys) => keys.filter((key) => isWanted(key.slice(prefix.length))))
-          .then((keys) => (keys.length > 0 ? storage.multiGet(keys) : []))
-          .catch(() => []);
-        const texts = new Map(pairs.map(([key, text]) => [key.slice(prefix.length), text]));
-        return {
-          names: [...texts.keys()],
-          get: (name, isValid) => (texts.has(name) ? parse(texts.get(name), isValid) : undefined),
-        };
+        const keys = (await storage.getAllKeys().catch(() => [])).filter(keyTest(isWanted));
+        return toValues(keys.length > 0 ? await getPairs(keys) : []);
       },
+
+      /** The same, for what another tab has written or removed since this one last saw it. */
+      readChanges: async (isWanted) =>
+        toValues(
+          isShared
+            ? await inOrder(() => storage.getChanged(keyTest(isWanted))).catch(() => [])
+            : [],
+        ),
 
       clear: () => inOrder(async () => remove(await keysUnder(prefix))),
     };
