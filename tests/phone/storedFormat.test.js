@@ -10,6 +10,7 @@ import { readFavorite } from '../../src/state/favorites/favorites';
 import { useFeedCache } from '../../src/state/feed/feedCache';
 import { useAlertsSetup } from '../../src/state/notices/alerts/alertsSetup';
 import { noticeKeys } from '../../src/state/notices/noticeCache';
+import { restoreNoticeLists } from '../../src/state/notices/storedNotices';
 import { currentData, waitingReads } from '../../src/state/outbox/accountData';
 import format1 from './format1.json';
 
@@ -27,6 +28,7 @@ test('format 1 opens whole, beside a damaged value and another project’s data'
     ],
   ]);
   await restoreDevice();
+  await restoreNoticeLists();
 
   const { storage, storageKey } = DiskService.sessionStorage;
   expect(await storage.getItem(storageKey)).toBe('{"refresh_token":"kept"}');

@@ -12,7 +12,7 @@ import { hideToast, showError } from '../app/toast';
 import { openAlarms } from '../notices/alerts/alarms';
 import { openAlertsSetup } from '../notices/alerts/alertsSetup';
 import { leavePush, syncPush } from '../notices/alerts/push';
-import { openNotices } from '../notices/storedNotices';
+import { openNotices, restoreNoticeLists } from '../notices/storedNotices';
 import { currentData, openMemberData, syncAccount } from '../outbox/accountData';
 import { showRefusals } from '../outbox/refusals';
 import { currentMemberId, resumingAfterSignIn, useSession } from './session';
@@ -48,6 +48,7 @@ export async function restoreAccount() {
 
 /** Brings the account up to date: at the start, a sign-in, a reconnect or a return to the app. */
 export function resumeAccount() {
+  restoreNoticeLists();
   syncAccount();
   syncPush();
   showRefusals();

@@ -56,7 +56,6 @@ export function watchDevice() {
   const appState = AppState.addEventListener('change', handleAppStateChange);
   const firstSyncTimer = setTimeout(resumeAccount, FIRST_SYNC_DELAY_MS);
   resumeSignIn();
-  followTabs();
   return () => {
     clearTimeout(firstSyncTimer);
     clearTimeout(midnightTimer);
