@@ -115,6 +115,7 @@ test('notices are readable without the server, and a read made then outlives a r
   await app.text(item.title).click();
   await app.sees(item.description);
   await app.reload();
+  await app.sees(item.description);
   await mend();
   await app.foreground();
   await expect.poll(() => unreadOnServer(member)).toBe(0);

@@ -4,7 +4,7 @@ import { OpportunityService } from '../../services/supabase/OpportunityService';
 import { useMember } from '../account/session';
 import { announceItems, onItemChanges } from '../app/itemChanges';
 import { readFavorite, useSavedItem } from '../favorites/favorites';
-import { findNoticeItem } from '../notices/notices';
+import { useNoticeItem } from '../notices/notices';
 import { findInFeed } from './feedCache';
 
 const opportunityKey = (memberId, id) => ['opportunity', memberId, id];
@@ -28,13 +28,14 @@ async function loadItem(memberId, id) {
 /** One item: at once from any list that holds it, then as the server has it. Null once it is gone. */
 export function useOpportunity(id) {
   const memberId = useMember()?.id;
-  // A favorite's description may come from the disk a moment later.
+  // A favorite's description, and the notices, may come from the disk a moment later.
   const saved = useSavedItem(id);
+  const noticed = useNoticeItem(memberId, id);
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: opportunityKey(memberId, id),
     queryFn: () => loadItem(memberId, id),
     // A reply that equals this copy leaves it the same object, and so redraws nothing.
-    initialData: () => bestOf(findInFeed(id), readFavorite(id)?.item, findNoticeItem(memberId, id)),
+    initialData: () => bestOf(findInFeed(id), readFavorite(id)?.item, noticed),
     initialDataUpdatedAt: 0,
     gcTime: 0,
   });
@@ -50,7 +51,7 @@ export function useOpportunity(id) {
   );
 
   return {
-    item: data === null ? null : bestOf(data, saved),
+    item: data === null ? null : bestOf(data, saved, noticed),
     error: isFetching ? null : error,
     retry: refetch,
   };
