@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { GuestInvite } from '../components/account/GuestInvite';
 import { FoldRow, RestOfFold } from '../components/notices/FoldRow';
 import { NoticeRow } from '../components/notices/NoticeRow';
+import { Row } from '../components/ui/content/Row';
 import { Button } from '../components/ui/controls/Button';
 import { RefreshButton } from '../components/ui/controls/RefreshButton';
 import { ListView } from '../components/ui/layout/ListView';
@@ -73,16 +74,18 @@ function MemberNotices({ memberId }) {
   return (
     <Screen>
       <ScreenTitle title="Notifications">
-        {unread > 0 && list.rows.length > 0 && (
-          <Button
-            small
-            kind="plain"
-            label="Mark all read"
-            onPress={markAllRead}
-            style={styles.markAll}
-          />
-        )}
-        <RefreshButton onRefresh={reloadNotices} />
+        <Row gap={4}>
+          {unread > 0 && list.rows.length > 0 && (
+            <Button
+              small
+              kind="plain"
+              label="Mark all read"
+              onPress={markAllRead}
+              style={styles.markAll}
+            />
+          )}
+          <RefreshButton onRefresh={reloadNotices} />
+        </Row>
       </ScreenTitle>
       <ListView list={list} renderRow={renderRow} getRowType={rowType} empty={EMPTY} gap={0} />
     </Screen>
