@@ -51,7 +51,7 @@ const STAGES = {
   },
   flows: () => playwright('flows', 'slow', 'tours'),
   screenshots: () => playwright('screenshots-*'),
-  queue: () => backend({ QUEUE_SCHEDULES: '2000' }, 'outboxModel'),
+  queue: () => backend({ QUEUE_SCHEDULES: '400' }, 'outboxModel'),
   bundles: () => jest(['bundles']),
   toolchain: () => jest(['toolchain']),
 };

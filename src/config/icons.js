@@ -46,7 +46,6 @@ export const ICONS = {
   hide: 'eye-off-outline',
   signOut: 'log-out-outline',
   report: 'flag-outline',
-  markAllRead: 'checkmark-done',
   test: 'pulse-outline',
   options: 'options-outline',
 

@@ -30,6 +30,6 @@ export function screenLayout({ navigation, children }) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  // It keeps its layout and place, but leaves the tab order. On phones the navigators see to that.
-  covered: Platform.select({ web: { visibility: 'hidden' }, default: {} }),
+  // It leaves the tab order, and keeps its layout for a quick return. On phones the navigators see to that.
+  covered: Platform.select({ web: { contentVisibility: 'hidden' }, default: {} }),
 });

@@ -17,7 +17,7 @@ takeTours({
     await app.page.goto(unsetSite.url);
     await app.sees('EXPO_PUBLIC_SUPABASE_URL');
     await visit('setup');
-    await insertItems([{}]);
+    await insertItems([{ title: 'Math Camp' }]);
     await app.open();
     await app.crashFeed();
     await visit('crash');

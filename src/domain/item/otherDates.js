@@ -7,6 +7,6 @@ export function otherDates(item, day, today) {
   if (deadline && day !== deadline) return `Closes ${formatDay(deadline, today)}`;
   if (rolling && day) return 'Rolling deadline';
   const dates = describeDates(item, today);
-  if (!startDate || !endDate || !(deadline || rolling)) return dates;
+  if (!startDate || !endDate) return dates;
   return `${startDate === endDate ? 'On' : 'Runs'} ${dates}`;
 }

@@ -9,7 +9,6 @@ import { SelectionBar } from '../../components/editor/list/SelectionBar';
 import { Row } from '../../components/ui/content/Row';
 import { Button } from '../../components/ui/controls/Button';
 import { FilterBar } from '../../components/ui/controls/FilterBar';
-import { IconButton } from '../../components/ui/controls/IconButton';
 import { RefreshButton } from '../../components/ui/controls/RefreshButton';
 import { Screen } from '../../components/ui/layout/Screen';
 import { ScreenTitle } from '../../components/ui/layout/ScreenTitle';
@@ -42,20 +41,20 @@ export function EditorListScreen({ navigation }) {
   return (
     <Screen wide>
       <ScreenTitle title="Editor">
-        <Row gap={wide ? 8 : 2}>
+        <Row gap={wide ? 8 : 4}>
           <RefreshButton onRefresh={list.refresh} />
-          {wide ? (
-            <>
-              <ExportButton kind="outline" memberId={memberId} list={list} />
-              <Button small kind="outline" icon="import" label="Import" onPress={handleImport} />
-            </>
-          ) : (
-            <IconButton icon="import" color="secondary" label="Import" onPress={handleImport} />
-          )}
+          {wide && <ExportButton kind="outline" memberId={memberId} list={list} />}
+          <Button
+            small
+            kind="outline"
+            icon={wide && 'import'}
+            label="Import"
+            onPress={handleImport}
+          />
           <Button
             small
             kind={selecting ? 'tinted' : 'solid'}
-            icon="add"
+            icon={wide && 'add'}
             label="New"
             onPress={() => handleOpen('new')}
           />
