@@ -20,9 +20,13 @@ test('a notice that commits late is still announced', async () => {
     await queueNotice(late);
     await slowWriter.query(CREATE_NOTICES);
 
-    const overtaking = sql(`set lock_timeout = 50; ${CREATE_NOTICES}`);
-    await expect(overtaking).rejects.toMatchObject({
-      where: expect.stringContaining('lock_delivery'),
+    await expect(
+      sql('set lock_timeout = 50; select private.lock_delivery()'),
+    ).rejects.toMatchObject({ code: '55P03' });
+    await withConnection(instance, async (overtaker) => {
+      await overtaker.query('set lock_timeout = 50');
+      const { rows } = await overtaker.query(CREATE_NOTICES);
+      expect(rows).toEqual([{ create_notices: { reminders: 0, more: true } }]);
     });
     const announced = await newsAfter(null);
     expect(announced).toMatchObject({ count: 1, first: { opportunityId: early.id } });
