@@ -14,6 +14,7 @@ test.each([
   ['a wrong key', 'server', 401, { message: 'Invalid API key' }],
   ['a missing function', 'server', 404, { code: 'PGRST202', message: 'Could not find it.' }],
   ['a statement that timed out', 'server', 500, { code: '57014', message: 'canceling statement' }],
+  ['a half-pushed migration', 'server', 400, { code: '42703', message: 'no such column' }],
   ['a doubted token', 'expired', 401, { code: 'PGRST303', message: 'JWT expired' }],
   ['a missing grant', 'refused', 401, { code: '42501', message: 'permission denied' }],
   ['a broken constraint', 'invalid', 400, { code: '23514', message: 'violates check "x"' }],

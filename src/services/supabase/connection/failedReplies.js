@@ -22,6 +22,9 @@ export const isDataApiError = shaped({
 // Our SQL raises whole sentences. PostgreSQL's own messages never end in a full stop.
 const isRaisedOnPurpose = ({ code, message }) => isSqlState(code) && message.endsWith('.');
 
+// The data API answers 400 to a fault in our own SQL too, and for that no change may be dropped.
+const isServerFault = ({ code }) => isSqlState(code) && !/^2[23]/.test(code);
+
 /** For a reply from something in front of the service that was called. */
 export function gatewayError(status, reply) {
   if (status === 401 && /\bAPI keys?\b/i.test(reply?.message)) return new WrongKeyError();
@@ -32,7 +35,8 @@ export function dataApiError(status, reply) {
   if (!isDataApiError(reply)) return gatewayError(status, reply);
   const kind = KIND_BY_SQL_STATE[reply.code];
   if (isRaisedOnPurpose(reply)) return new ServiceError(kind ?? 'invalid', reply.message);
-  return new ServiceError(kind ?? KIND_BY_STATUS[status] ?? 'server');
+  if (isServerFault(reply)) return new ServiceError(kind ?? 'server');
+  return new ServiceError(KIND_BY_STATUS[status] ?? 'server');
 }
 
 /** A guest has no session to expire: the only token in the call is the app's key. */
