@@ -1,6 +1,7 @@
 // Builds a database of release 1.0.0 beside the test instance's own, fills it, and migrates it.
 import { readdirSync, readFileSync } from 'node:fs';
-import { runSql, withConnection } from '../../../scripts/lib/database.js';
+import pg from 'pg';
+import { runSql } from '../../../scripts/lib/database.js';
 import { instance, sql } from '../../support/backend.js';
 
 const NAME = 'foothold_upgrade';
@@ -26,13 +27,12 @@ async function migrate(files) {
   for (const file of files) await runFile(`supabase/migrations/${file}`);
 }
 
-const callAs = (member, call, values) =>
-  withConnection(old, async (connection) => {
-    await connection.query(`set test.member = '${member}'`);
-    return (await connection.query(`select ${call} as reply`, values)).rows[0].reply;
-  });
+let connection, readOldColumns, before;
 
-let readOldColumns, before;
+async function callAs(member, call, values) {
+  await connection.query(`set test.member = '${member}'`);
+  return (await connection.query(`select ${call} as reply`, values)).rows[0].reply;
+}
 
 beforeAll(async () => {
   await sql(`drop database if exists ${NAME}`);
@@ -55,6 +55,14 @@ beforeAll(async () => {
 });
 
 afterAll(() => sql(`drop database ${NAME}`));
+
+// No test commits, so each finds the database as the migrations left it.
+beforeEach(async () => {
+  connection = new pg.Client({ connectionString: old.dbUrl, ssl: false });
+  await connection.connect();
+  await connection.query('begin');
+});
+afterEach(() => connection.end());
 
 test('every row is as it was', async () => {
   expect(before.filter((rows) => rows.length > 0)).toHaveLength(TABLES.split(' ').length);
@@ -104,9 +112,7 @@ test('a member past the limit keeps every favorite, and can work on them', async
 
 test('a delivery that was under way is finished', async () => {
   expect(await runSql(old, 'select from private.push_outbox')).toHaveLength(1);
-  await withConnection(old, async (connection) => {
-    await connection.query('begin; select create_notices(true)');
-    const told = await connection.query('select from notices where user_id = $1', [COLLECTOR]);
-    expect(told.rowCount).toBe(1);
-  });
+  await connection.query('select create_notices(true)');
+  const told = await connection.query('select from notices where user_id = $1', [COLLECTOR]);
+  expect(told.rowCount).toBe(1);
 });
