@@ -7,7 +7,7 @@ const phone = (platform, testMatch) => ({
   testMatch,
   moduleNameMapper,
   roots: ['<rootDir>/src', '<rootDir>/tests'],
-  setupFilesAfterEnv: ['<rootDir>/tests/support/phoneSetup.js'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/phone/phoneSetup.js'],
 });
 
 const plain = (folder) => ({

@@ -3,7 +3,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
-import { LOCAL_PUSH_SECRET } from '../scripts/lib/instanceWorkdir.js';
+import { LOCAL_PUSH_SECRET } from '../scripts/lib/instances/instanceWorkdir.js';
 
 const healthy = () => ({ status: 200, unreachable: false, byToken: new Map() });
 

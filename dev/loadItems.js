@@ -1,5 +1,5 @@
 import { runSql } from '../scripts/lib/database.js';
-import { recall, remember } from '../scripts/lib/instanceMemory.js';
+import { recall, remember } from '../scripts/lib/instances/instanceMemory.js';
 import { storeItems } from '../scripts/lib/storeItems.js';
 import { daysBetween } from '../src/domain/dates.js';
 

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
-import { recall, remember } from './instanceMemory.js';
-import { fingerprint, planInstance, writeWorkdir } from './instanceWorkdir.js';
-import { openCli, readNewestMail } from './supabaseCli.js';
+import { recall, remember } from './instances/instanceMemory.js';
+import { fingerprint, planInstance, writeWorkdir } from './instances/instanceWorkdir.js';
+import { openCli, readNewestMail } from './instances/supabaseCli.js';
 import { waitFor } from './waitFor.js';
 
 const answers = (url, options) =>

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { readListings } from '../../dev/listingsFile.js';
 import { loadItems } from '../../dev/loadItems.js';
 import { sampleItems } from '../../dev/sampleItems.js';
-import { remember } from '../../scripts/lib/instanceMemory.js';
+import { remember } from '../../scripts/lib/instances/instanceMemory.js';
 import { clearItems, instance, operator, sql } from '../support/backend.js';
 import { countRows, dataOf, inDays, readItem, today, updateItem } from './helpers.js';
 

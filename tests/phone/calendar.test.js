@@ -13,7 +13,7 @@ import {
 } from '../../src/state/favorites/calendarExport';
 import { readEvents } from '../support/calendar.js';
 import { anItem } from '../support/items.js';
-import { renderOnPhone } from '../support/renderOnPhone.js';
+import { renderOnPhone } from '../support/phone/renderOnPhone.js';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-calendar/legacy', () => ({

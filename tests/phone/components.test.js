@@ -13,7 +13,7 @@ import { SetupScreen } from '../../src/screens/SetupScreen';
 import { enterAccount } from '../../src/state/account/account';
 import { hideToast, showToast } from '../../src/state/app/toast';
 import { anItem } from '../support/items.js';
-import { renderOnPhone } from '../support/renderOnPhone.js';
+import { renderOnPhone } from '../support/phone/renderOnPhone.js';
 
 const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 

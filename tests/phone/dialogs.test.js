@@ -3,7 +3,7 @@ import { Dialog } from '../../src/components/ui/overlays/Dialog';
 import { QuestionHost } from '../../src/components/ui/overlays/QuestionHost';
 import { duration } from '../../src/config/theme';
 import { confirm } from '../../src/state/app/question';
-import { renderOnPhone } from '../support/renderOnPhone.js';
+import { renderOnPhone } from '../support/phone/renderOnPhone.js';
 
 jest.useFakeTimers();
 

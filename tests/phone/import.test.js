@@ -5,7 +5,7 @@ import App from '../../App';
 import { queryClient } from '../../src/state/app/queryClient';
 import { storeFeedCacheNow } from '../../src/state/feed/feedCache';
 import { clearItems, createMember, sql } from '../support/backend.js';
-import { workbook } from '../support/sheets.js';
+import { workbook } from '../support/editor/sheets.js';
 
 // Large enough that the zip library would hand it to a Worker.
 const ROWS = Array.from({ length: 150 }, (_, index) => [

@@ -11,7 +11,7 @@ import { requestSignIn, useSession } from '../../src/state/account/session';
 import { resumeSignIn } from '../../src/state/account/signIn/unfinishedSignIn';
 import { createMember, insertItem, instance } from '../support/backend.js';
 import { favoriteIds } from '../support/records.js';
-import { renderOnPhone } from '../support/renderOnPhone.js';
+import { renderOnPhone } from '../support/phone/renderOnPhone.js';
 
 const Stack = createStackNavigator();
 

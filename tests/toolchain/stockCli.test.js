@@ -3,8 +3,12 @@ import { execFileSync, spawnSync } from 'node:child_process';
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { INSTANCE_NAMES, planInstance, writeWorkdir } from '../../scripts/lib/instanceWorkdir.js';
-import { CLI_VERSION, COMMANDS } from '../../scripts/lib/supabaseCli.js';
+import {
+  INSTANCE_NAMES,
+  planInstance,
+  writeWorkdir,
+} from '../../scripts/lib/instances/instanceWorkdir.js';
+import { CLI_VERSION, COMMANDS } from '../../scripts/lib/instances/supabaseCli.js';
 
 const INSTALL_LIMIT_MS = 5 * 60_000;
 // Outside node_modules, where it would hide the CLI that the user has on PATH.

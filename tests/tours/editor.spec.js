@@ -1,5 +1,11 @@
 import { createMember, insertItems } from '../support/backend.js';
-import { editItem, holdCalls, reportProblem, setDailyJobAge, tick } from '../support/editorForm.js';
+import {
+  editItem,
+  holdCalls,
+  reportProblem,
+  setDailyJobAge,
+  tick,
+} from '../support/editor/editorForm.js';
 import { test } from '../support/flowTest.js';
 import { addFavorites, inDays } from '../support/records.js';
 import { insertSamples } from '../support/samples.js';

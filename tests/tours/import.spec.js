@@ -1,6 +1,6 @@
 import { toCsv } from '../../src/domain/sheets/writeCsv.js';
 import { createMember, insertItems } from '../support/backend.js';
-import { chooseFile, pick } from '../support/importScreen.js';
+import { chooseFile, pick } from '../support/editor/importScreen.js';
 import { addFavorites, inDays } from '../support/records.js';
 import { takeTours } from '../support/tours.js';
 

@@ -1,5 +1,5 @@
 import { createMember, insertItem, instance } from '../../support/backend.js';
-import { fillNewItem } from '../../support/editorForm.js';
+import { fillNewItem } from '../../support/editor/editorForm.js';
 import { expect, test } from '../../support/flowTest.js';
 import { favoriteIds } from '../../support/records.js';
 import { answerCalls, expectSignedIn, opensAccount } from './helpers.js';

@@ -1,5 +1,5 @@
 import { assignField } from '../../../src/domain/sheets/columns/fields.js';
-import { preview } from '../../support/sheets.js';
+import { preview } from '../../support/editor/sheets.js';
 
 const sheet = (...rows) => rows.map((cells) => cells.join('\t')).join('\n');
 const oneRow = async (cells, choices) =>

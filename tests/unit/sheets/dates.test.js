@@ -1,5 +1,5 @@
 import { toCsv } from '../../../src/domain/sheets/writeCsv.js';
-import { preview } from '../../support/sheets.js';
+import { preview } from '../../support/editor/sheets.js';
 
 const withCells = (headings, rows, choices) =>
   preview(

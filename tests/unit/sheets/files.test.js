@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import Papa from 'papaparse';
 import { openFile } from '../../../src/domain/sheets/files/openSheet.js';
 import { describeHeader } from '../../../src/domain/sheets/table.js';
-import { preview, season, workbook } from '../../support/sheets.js';
+import { preview, season, workbook } from '../../support/editor/sheets.js';
 
 const SEASON = readFileSync('tests/fixtures/season.csv', 'utf8');
 const [HEADER, ...ROWS] = Papa.parse(SEASON.trim()).data;

@@ -1,6 +1,6 @@
 // Public lists as their keepers saved them. They are not part of the project, so this may be skipped.
 import { existsSync, readFileSync } from 'node:fs';
-import { preview } from '../../support/sheets.js';
+import { preview } from '../../support/editor/sheets.js';
 
 const FOLDER = '../shared/data/sheets';
 

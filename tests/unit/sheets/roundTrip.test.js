@@ -4,7 +4,7 @@ import { CATEGORIES } from '../../../src/domain/categories.js';
 import { cleanItem, validateItem } from '../../../src/domain/item/itemRules.js';
 import { itemsToCsv } from '../../../src/domain/sheets/exportedSheet.js';
 import { toCsv } from '../../../src/domain/sheets/writeCsv.js';
-import { preview } from '../../support/sheets.js';
+import { preview } from '../../support/editor/sheets.js';
 
 const PIECES = [
   '=1+1',
