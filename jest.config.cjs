@@ -1,12 +1,13 @@
 // Jest 29 cannot read this package's map of exports.
 const moduleNameMapper = { '^chrono-node/en$': require.resolve('chrono-node/en') };
 
-const phone = (platform, testMatch) => ({
+const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch,
+  testMatch: ['<rootDir>/tests/phone/**/*.test.js'],
   moduleNameMapper,
   roots: ['<rootDir>/src', '<rootDir>/tests'],
+  testEnvironment: '<rootDir>/tests/support/phone/phoneEnvironment.cjs',
   setupFilesAfterEnv: ['<rootDir>/tests/support/phone/phoneSetup.js'],
 });
 
@@ -25,7 +26,7 @@ module.exports = {
     plain('backend'),
     plain('bundles'),
     plain('toolchain'),
-    phone('ios', ['<rootDir>/tests/phone/*.test.js']),
-    phone('android', ['<rootDir>/tests/phone/*.test.js']),
+    phone('ios'),
+    phone('android'),
   ],
 };

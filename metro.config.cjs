@@ -1,13 +1,14 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const app = require('./app.json');
 const { getTransformOptions } = require('./scripts/lib/metroTransform.cjs');
 const { publicSettings } = require('./scripts/lib/publicSettings.cjs');
 
 const settings = publicSettings(process.env);
 const config = getDefaultConfig(__dirname);
 
-// Settings are inlined into modules, and Metro would otherwise keep the old values.
-config.cacheVersion = JSON.stringify(settings);
+// Settings and app.json are inlined into modules, and Metro would otherwise keep the old values.
+config.cacheVersion = JSON.stringify([settings, app]);
 
 config.transformer.getTransformOptions = getTransformOptions;
 

@@ -9,7 +9,6 @@ import App from '../../App';
 import { signOut } from '../../src/state/account/account';
 import { queryClient } from '../../src/state/app/queryClient';
 import { storeFeedCacheNow } from '../../src/state/feed/feedCache';
-import { reconcileDevice } from '../../src/state/notices/alerts/push';
 import { memberWithFavorites, storedApplication } from '../support/applications.js';
 import { clearItems } from '../support/backend.js';
 
@@ -22,7 +21,6 @@ const type = async (label, text) => fireEvent.changeText(await screen.findByLabe
 
 afterAll(async () => {
   await signOut();
-  await reconcileDevice(); // Sign out does not wait for the push token's release.
   storeFeedCacheNow();
   queryClient.clear();
   await AsyncStorage.clear();

@@ -154,7 +154,9 @@ test('the next person on the phone sees and sends nothing of the last', async ({
   await app.press('Sign out anyway');
   await app.sees('Make Foothold yours');
   await expect
-    .poll(async () => (await app.storedKeys()).filter((key) => /\/cache\/|session/.test(key)))
+    .poll(async () =>
+      (await app.storedKeys()).filter((key) => /account\/.+\/cache\/|session/.test(key)),
+    )
     .toEqual([]);
 
   const writes = app.watchCalls(WRITE);

@@ -3,7 +3,6 @@ import { Linking } from 'react-native';
 import App from '../../../App';
 import { signOut } from '../../../src/state/account/account';
 import { queryClient } from '../../../src/state/app/queryClient';
-import { reconcileDevice } from '../../../src/state/notices/alerts/push';
 import { createMember, insertItem } from '../../support/backend.js';
 import { addBurst, moveDeadline, unreadOnServer } from '../../support/notices.js';
 import { addFavorites } from '../../support/records.js';
@@ -18,7 +17,6 @@ beforeAll(() => {
 
 afterAll(async () => {
   await signOut();
-  await reconcileDevice(); // Sign out does not wait for the push token's release.
   queryClient.clear();
 });
 
