@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import { missingSettings } from '../config/settings';
-import { useAppFonts } from '../hooks/useAppFonts';
+import { fetchFonts, useAppFonts } from '../hooks/useAppFonts';
 import { SetupScreen } from '../screens/SetupScreen';
 import { AppService } from '../services/device/AppService';
 import { restoreDevice } from '../state/app/lifecycle';
@@ -10,7 +10,8 @@ import { RootNavigator } from './RootNavigator';
 // The splash stays until the cached feed can be drawn.
 AppService.holdSplash();
 
-// The device is read while React starts.
+// The fonts and the device are read while React starts.
+fetchFonts();
 const useRestored = create((set) => {
   restoreDevice().then(() => set(true, true));
   return false;
