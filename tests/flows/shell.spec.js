@@ -71,6 +71,18 @@ test('the keyboard goes through a recycled list in the order on screen', async (
   await expect(app.saveHeart(items[16].title)).toBeFocused();
 });
 
+test('a screen whose script did not arrive offers Retry, and the Feed goes on', async ({ app }) => {
+  await insertItems([{ title: 'Math Camp' }]);
+  await app.page.route(/laterScreens/, (route) => route.abort());
+  await app.open();
+  await app.lists(['Math Camp']);
+  await app.openCard('Math Camp');
+  await expect(app.button('Retry')).toBeVisible();
+  await app.page.unroute(/laterScreens/);
+  await app.press('Retry');
+  await expect(app.button('Share')).toBeVisible();
+});
+
 test('a screen that throws takes down only itself', async ({ app, errors }) => {
   await insertItems([{ title: 'Math Camp' }]);
   await app.open();
