@@ -10,7 +10,7 @@ import { DeadlineBadge } from '../item/DeadlineBadge';
 import { Badge } from '../ui/content/Badge';
 import { Card } from '../ui/content/Card';
 import { Icon } from '../ui/content/Icon';
-import { MarkedText } from '../ui/content/MarkedText';
+import { MarkedText } from '../item/MarkedText';
 import { Text } from '../ui/content/Text';
 
 const STAGE_LOOKS = {

@@ -7,7 +7,7 @@ import { useToday } from '../../state/app/device';
 import { Badge } from '../ui/content/Badge';
 import { Card } from '../ui/content/Card';
 import { Icon } from '../ui/content/Icon';
-import { MarkedText } from '../ui/content/MarkedText';
+import { MarkedText } from './MarkedText';
 import { Text } from '../ui/content/Text';
 import { useColors } from '../ui/theming';
 import { DateBlock } from './DateBlock';

@@ -8,7 +8,7 @@ import { useIsSelected } from '../../../state/editor/selection';
 import { DateBlock } from '../../item/DateBlock';
 import { DeadlineBadge } from '../../item/DeadlineBadge';
 import { Badge } from '../../ui/content/Badge';
-import { MarkedText } from '../../ui/content/MarkedText';
+import { MarkedText } from '../../item/MarkedText';
 import { Fill } from '../../ui/content/Row';
 import { Text } from '../../ui/content/Text';
 import { Touchable } from '../../ui/controls/Touchable';

@@ -1,6 +1,6 @@
 import { Text as NativeText } from 'react-native';
-import { markMatches } from '../../../domain/feed/marks';
-import { themedStyles } from '../theming';
+import { markMatches } from '../../domain/feed/marks';
+import { themedStyles } from '../ui/theming';
 
 /** Goes inside a Text: its words, with those that `search` found marked. */
 export function MarkedText({ text, search }) {
