@@ -1,16 +1,13 @@
 import { randomUUID } from 'expo-crypto';
 import { isText, listOf, orNull, shaped } from '../../domain/shapes';
 import { isItem } from '../../domain/storage/storedShapes';
-import { callAsMember, invokeAsMember } from './connection/api';
+import { callAsMember, invokeAsMember, rpcAsMember } from './connection/api';
 
 // For a call that carries thousands of ids or hundreds of items.
 const BULK_LIMIT_MS = 60_000;
 const limitFor = (ids) => (ids.length > 1 ? BULK_LIMIT_MS : undefined);
 
 const hasId = shaped({ id: isText });
-
-const call = (memberId, name, values, expect, limitMs) =>
-  callAsMember(memberId, (client) => client.rpc(name, values), { expect, limitMs });
 
 const listValues = ({ status, only, search }, before) => ({
   p_status: status,
@@ -25,11 +22,11 @@ export const EditorService = {
   newId: () => randomUUID(),
 
   loadPage: (memberId, criteria, before) =>
-    call(memberId, 'editor_page', listValues(criteria, before), listOf(isItem)),
+    rpcAsMember(memberId, 'editor_page', listValues(criteria, before), listOf(isItem)),
 
   /** Gives up to 10,000 `ids`, and `last` to pass as `before` if there are more. */
   loadIds: (memberId, criteria, before) =>
-    call(
+    rpcAsMember(
       memberId,
       'editor_ids',
       listValues(criteria, before),
@@ -38,10 +35,10 @@ export const EditorService = {
     ),
 
   loadCounts: (memberId) =>
-    call(memberId, 'editor_counts', {}, shaped({ draft: Number.isInteger })),
+    rpcAsMember(memberId, 'editor_counts', {}, shaped({ draft: Number.isInteger })),
 
   findLinkDuplicates: (memberId, urls, exceptId) =>
-    call(
+    rpcAsMember(
       memberId,
       'find_link_duplicates',
       { p_urls: urls, p_except_id: exceptId },
@@ -50,7 +47,7 @@ export const EditorService = {
 
   /** Gives `{ outcome: 'saved' | 'conflict' | 'gone', item }`. */
   save: (memberId, item, expectedUpdatedAt) =>
-    call(
+    rpcAsMember(
       memberId,
       'save_opportunity',
       { p_item: item, p_expected_updated_at: expectedUpdatedAt },
@@ -69,7 +66,7 @@ export const EditorService = {
 
   /** Gives `{ items: [{ id, title, status, deadline, endDate, lacks }] }`. */
   review: (memberId, ids) =>
-    call(
+    rpcAsMember(
       memberId,
       'review_opportunities',
       { p_ids: ids },
@@ -94,7 +91,7 @@ export const EditorService = {
 
   /** Archives or restores, and gives the `items` that have the status now. */
   move: (memberId, ids, status, { onlyOver } = {}) =>
-    call(
+    rpcAsMember(
       memberId,
       'move_opportunities',
       { p_ids: ids, p_status: status, p_only_over: onlyOver },
@@ -104,7 +101,7 @@ export const EditorService = {
 
   /** Gives the ids `deleted`, and those `kept` because somebody saved them. Others are untouched. */
   removeUnsaved: (memberId, ids) =>
-    call(
+    rpcAsMember(
       memberId,
       'delete_unsaved_opportunities',
       { p_ids: ids },

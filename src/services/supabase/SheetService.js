@@ -1,5 +1,5 @@
 import { isText, listOf, shaped } from '../../domain/shapes';
-import { callAsMember } from './connection/api';
+import { rpcAsMember } from './connection/api';
 
 // A batch can be megabytes, on a phone's connection.
 const LIMIT_MS = 60_000;
@@ -7,8 +7,8 @@ const LIMIT_MS = 60_000;
 const areItems = listOf(shaped({ id: isText, title: isText, links: Array.isArray }));
 
 async function call(memberId, name, values, field, check) {
-  const options = { expect: shaped({ [field]: check }), limitMs: LIMIT_MS };
-  return (await callAsMember(memberId, (client) => client.rpc(name, values), options))[field];
+  const reply = await rpcAsMember(memberId, name, values, shaped({ [field]: check }), LIMIT_MS);
+  return reply[field];
 }
 
 export const SheetService = {

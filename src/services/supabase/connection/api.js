@@ -76,6 +76,9 @@ export const callAsMember = (memberId, build, { expect, limitMs }) =>
     runQuery(build(await apiClient()).setHeader('Authorization', bearer), signal, expect),
   );
 
+export const rpcAsMember = (memberId, name, values, expect, limitMs) =>
+  callAsMember(memberId, (client) => client.rpc(name, values), { expect, limitMs });
+
 export const invokeAsMember = (memberId, name, body, { expect, limitMs }) =>
   callWithToken(memberId, limitMs, (bearer, signal) =>
     runFunction(name, { body, headers: { Authorization: bearer }, signal }, expect),
